@@ -1,0 +1,53 @@
+import { toDegrees, toRadians } from '../geo';
+import { add, scale, subtract, type Vector } from './vector';
+
+/**
+ * The world's axes in device coordinates: x to the right, y to the top edge, z out of the screen.
+ * The rear camera looks along -z. `north` is true north.
+ */
+export interface Attitude {
+  east: Vector;
+  north: Vector;
+  up: Vector;
+}
+
+/** Where the rear camera points, in degrees clockwise from true north, from 0 to below 360. */
+export function cameraBearing({ east, north }: Attitude): number {
+  return (toDegrees(Math.atan2(-east[2], -north[2])) + 360) % 360;
+}
+
+/** Degrees by which the rear camera points above the horizon. */
+export function cameraPitch({ east, north, up }: Attitude): number {
+  return toDegrees(Math.atan2(-up[2], Math.hypot(east[2], north[2])));
+}
+
+/** The same tilt, with every bearing greater by `radians`. */
+export function turnedRight({ east, north, up }: Attitude, radians: number): Attitude {
+  const cos = Math.cos(radians);
+  const sin = Math.sin(radians);
+  return {
+    east: add(scale(east, cos), scale(north, sin)),
+    north: subtract(scale(north, cos), scale(east, sin)),
+    up,
+  };
+}
+
+/** From a browser's absolute orientation: W3C Z-X'-Y'' angles, whose north is magnetic. */
+export function attitudeFromEuler(
+  alphaDeg: number,
+  betaDeg: number,
+  gammaDeg: number,
+  declinationDeg: number,
+): Attitude {
+  const cosBeta = Math.cos(toRadians(betaDeg));
+  const sinBeta = Math.sin(toRadians(betaDeg));
+  const cosGamma = Math.cos(toRadians(gammaDeg));
+  const sinGamma = Math.sin(toRadians(gammaDeg));
+  const tilted: Attitude = {
+    east: [cosGamma, 0, sinGamma],
+    north: [sinBeta * sinGamma, cosBeta, -sinBeta * cosGamma],
+    up: [-cosBeta * sinGamma, sinBeta, cosBeta * cosGamma],
+  };
+  // Alpha counts anticlockwise.
+  return turnedRight(tilted, toRadians(declinationDeg - alphaDeg));
+}
