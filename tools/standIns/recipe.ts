@@ -1,0 +1,92 @@
+import { LANGUAGES, type Language } from '../../src/core/language';
+import { fail, succeed, type Result } from '../../src/core/result';
+import { STAND_IN_PREFIX } from './request';
+
+const SETTINGS = ['square', 'ring', 'street'] as const;
+const LIGHTS = ['day', 'dusk', 'night', 'today'] as const;
+const VIEWS = ['view1', 'view2'] as const;
+const BUILDINGS = ['church', 'hall', 'block', 'houses'] as const;
+const VARIANTS = {
+  church: ['tower', 'spire', 'gable', 'nave', 'rebuilt'],
+  hall: ['portico', 'dome', 'tower', 'arches', 'gables', 'round'],
+  block: ['glass', 'metal', 'highrise', 'mast', 'pavilion'],
+  houses: ['gable'],
+} as const;
+const PARTS = [
+  ...['crowd', 'group', 'queue', 'police', 'watchers', 'musicians', 'readers'],
+  ...['banners', 'flags', 'candles', 'leaflets', 'stage', 'loudspeakers'],
+  ...['tram', 'lorry', 'tank', 'water-cannon'],
+  ...['rain', 'winter', 'river', 'dust', 'decay'],
+] as const;
+const SHEETS = ['story', 'facts', 'place', 'significance'] as const;
+
+export type Setting = (typeof SETTINGS)[number];
+export type Light = (typeof LIGHTS)[number];
+export type Building = (typeof BUILDINGS)[number];
+export type Variant = (typeof VARIANTS)[Building][number];
+export type Part = (typeof PARTS)[number];
+export type Sheet = (typeof SHEETS)[number];
+
+export interface DrawingRecipe {
+  setting: Setting;
+  building: Building;
+  variants: Variant[];
+  parts: Part[];
+  light: Light;
+  secondView: boolean;
+}
+
+export interface SheetRecipe {
+  sheet: Sheet;
+  languages: Language[];
+}
+
+const quoted = (words: readonly string[]): string => words.map(word => `"${word}"`).join(' and ');
+
+const wordsOf = (recipe: string): string[] =>
+  recipe.trim().slice(STAND_IN_PREFIX.length).toLowerCase().match(/\S+/g) ?? [];
+
+const among = <Word extends string>(known: readonly Word[], words: string[]): Word[] =>
+  known.filter(word => words.includes(word));
+
+/** Names the first word that is unknown, or the words that exclude each other. */
+function wordProblem(
+  words: string[],
+  choices: (readonly string[])[],
+  extras: readonly string[],
+): string | undefined {
+  const clash = choices.map(choice => among(choice, words)).find(chosen => chosen.length > 1);
+  if (clash) return `the recipe has ${quoted(clash)}; keep one of them`;
+  const known = [...choices.flat(), ...extras];
+  const unknown = words.find(word => !known.includes(word));
+  return unknown && `the recipe's word "${unknown}" does not fit here; use ${known.join(', ')}`;
+}
+
+export function parseDrawingRecipe(recipe: string): Result<DrawingRecipe, string> {
+  const words = wordsOf(recipe);
+  const [building = 'houses'] = among(BUILDINGS, words);
+  const choices = [SETTINGS, BUILDINGS, LIGHTS, VIEWS];
+  const problem = wordProblem(words, choices, [...VARIANTS[building], ...PARTS]);
+  if (problem) return fail(problem);
+  return succeed({
+    setting: among(SETTINGS, words)[0] ?? 'square',
+    building,
+    variants: among<Variant>(VARIANTS[building], words),
+    parts: among(PARTS, words),
+    light: among(LIGHTS, words)[0] ?? 'dusk',
+    secondView: words.includes('view2'),
+  });
+}
+
+export function parseSheetRecipe(recipe: string): Result<SheetRecipe, string> {
+  const words = wordsOf(recipe);
+  const problem = wordProblem(words, [SHEETS], LANGUAGES);
+  if (problem) return fail(problem);
+  const [sheet] = among(SHEETS, words);
+  if (!sheet) return fail(`a document's recipe needs one of ${SHEETS.join(', ')}`);
+  const languages = among(LANGUAGES, words);
+  return succeed({ sheet, languages: languages.length > 0 ? languages : [...LANGUAGES] });
+}
+
+export const voiceRecipeProblem = (recipe: string): string | undefined =>
+  wordProblem(wordsOf(recipe), [], ['voice']);

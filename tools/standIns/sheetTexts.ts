@@ -1,0 +1,79 @@
+import { formatDate } from '../../src/core/dates';
+import { inLanguage, type Bilingual, type Language } from '../../src/core/language';
+import type { Subject } from '../../src/core/model/content';
+import type { Sheet } from './recipe';
+import type { WindowTexts } from './request';
+
+export interface Paragraph {
+  role: 'title' | 'date' | 'lead' | 'heading' | 'body' | 'reference';
+  text: string;
+}
+
+export interface SheetText {
+  header: string;
+  footer: string;
+  paragraphs: Paragraph[];
+}
+
+const WORDS = {
+  de: {
+    window: 'Zeitfenster',
+    story: 'Die Geschichte',
+    facts: 'Fakten und Belege',
+    place: 'Der Ort',
+    significance: 'Die Bedeutung',
+    now: 'Heute',
+    then: 'Damals',
+    whyHere: 'Warum hier?',
+    footer: 'Von einem Sprachmodell geschrieben. Kein historisches Dokument.',
+  },
+  en: {
+    window: 'Time window',
+    story: 'The story',
+    facts: 'Facts and references',
+    place: 'The place',
+    significance: 'Why it mattered',
+    now: 'Today',
+    then: 'Then',
+    whyHere: 'Why here?',
+    footer: 'Written by a language model. Not a historical document.',
+  },
+};
+
+/** What one fact sheet says in one language. */
+export function sheetText(
+  sheet: Sheet,
+  language: Language,
+  window: WindowTexts,
+  subject: Subject,
+): SheetText {
+  const words = WORDS[language];
+  const told = (role: Paragraph['role'], text: Bilingual): Paragraph[] =>
+    inLanguage(text, language)
+      .split(/\n\s*\n/)
+      .map(paragraph => ({ role, text: paragraph }));
+  const headed = (heading: string, text?: Bilingual): Paragraph[] =>
+    text ? [{ role: 'heading', text: heading }, ...told('body', text)] : [];
+  const bodies: Record<Sheet, Paragraph[]> = {
+    story: told('body', subject.story),
+    facts: subject.facts.flatMap(({ text, reference }) => [
+      ...told('body', text),
+      { role: 'reference', text: reference },
+    ]),
+    place: [
+      ...headed(words.now, window.placeNow),
+      ...headed(words.then, window.placeThen),
+      ...headed(words.whyHere, window.whyHere),
+    ],
+    significance: told('lead', subject.significance),
+  };
+  return {
+    header: `${words.window} ${window.number} · ${words[sheet]}`,
+    footer: words.footer,
+    paragraphs: [
+      ...told('title', window.title),
+      { role: 'date', text: formatDate(subject.date, language) },
+      ...bodies[sheet],
+    ],
+  };
+}
