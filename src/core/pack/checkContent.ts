@@ -1,0 +1,37 @@
+import * as z from 'zod';
+import { contentSchema, PACK_FORMAT_VERSION, type PackContent } from '../model/content';
+import { findLinkProblems } from '../model/links';
+import { CONTENT_FILE } from '../model/manifest';
+import { Refusal } from './failure';
+import { parseJson } from './json';
+
+const newerFormat = z.object({ formatVersion: z.number().gt(PACK_FORMAT_VERSION) });
+
+function namedFiles({ overlays, sources, tracks, streetPlan }: PackContent): string[] {
+  return [
+    ...overlays.flatMap(overlay => [overlay.imageUrl, overlay.thumbUrl, overlay.referenceUrl]),
+    ...sources.flatMap(source => (source.type === 'film' ? [] : source.mediaUrls)),
+    ...sources.map(source => source.thumbUrl),
+    ...tracks.flatMap(track => Object.values(track.url).filter(Boolean)),
+    ...(streetPlan ? [streetPlan.url] : []),
+  ];
+}
+
+const damagedAt = (place: PropertyKey[], message: string): Refusal =>
+  new Refusal('damaged', `${CONTENT_FILE} ${place.join('.')}: ${message}`);
+
+/** A pack's content, if this app can show all of it with the files in `paths`. */
+export function checkContent(bytes: Uint8Array, paths: ReadonlySet<string>): PackContent {
+  const json = parseJson(bytes);
+  if (json === undefined) throw new Refusal('damaged', `${CONTENT_FILE} is not JSON`);
+  const newer = newerFormat.safeParse(json).data;
+  if (newer) throw new Refusal('needsNewerApp', `The pack has format ${newer.formatVersion}`);
+
+  const { data: content, error } = contentSchema.safeParse(json);
+  if (!content) throw damagedAt(error.issues[0]?.path ?? [], error.issues[0]?.message ?? '');
+  const [problem] = findLinkProblems(content);
+  if (problem) throw damagedAt([problem.table, problem.row, problem.field], problem.message);
+  const missing = namedFiles(content).find(path => !paths.has(path));
+  if (missing) throw new Refusal('damaged', `The zip lacks ${missing}`);
+  return content;
+}

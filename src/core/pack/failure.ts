@@ -1,0 +1,43 @@
+import { fail, succeed, type Result } from '../result';
+
+/** Why a pack could not be had, as finely as a visitor can act on it. */
+export type InstallCause =
+  | 'offline'
+  | 'unreachable'
+  | 'timeout'
+  | 'server'
+  | 'notATour'
+  | 'damaged'
+  | 'needsNewerApp'
+  | 'tooLarge'
+  | 'diskFull'
+  | 'storage'
+  | 'insecurePage'
+  | 'noAddress';
+
+export interface InstallFailure {
+  cause: InstallCause;
+  /** For whoever publishes the pack; technical and in English. */
+  detail: string;
+}
+
+/** Ends an install from any depth. `attempt` turns it into a result. */
+export class Refusal extends Error {
+  constructor(
+    readonly reason: InstallCause,
+    detail: string,
+  ) {
+    super(detail);
+  }
+}
+
+/** The network and the pack's rules throw refusals, so any other error comes from storage. */
+export function toFailure(error: unknown): InstallFailure {
+  return error instanceof Refusal
+    ? { cause: error.reason, detail: error.message }
+    : { cause: 'storage', detail: String(error) };
+}
+
+export function attempt<Value>(job: () => Promise<Value>): Promise<Result<Value, InstallFailure>> {
+  return job().then(succeed, (error: unknown) => fail(toFailure(error)));
+}

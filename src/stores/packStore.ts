@@ -1,0 +1,136 @@
+import { create } from 'zustand';
+import type { Manifest } from '../core/model/manifest';
+import { attempt, type InstallFailure } from '../core/pack/failure';
+import { fetchManifest } from '../core/pack/fetchManifest';
+import { packFolder } from '../core/pack/folders';
+import { installPack } from '../core/pack/install';
+import { isSafePath, storedPath, webUrl } from '../core/pack/paths';
+import { openNewestPack, readTour, sweep } from '../core/pack/storedPacks';
+import { fail, succeed, type Result } from '../core/result';
+import type { Tour } from '../core/tour';
+import { readConnection } from '../services/network';
+import { manifestAddress } from '../services/pack/address';
+import { packDevice } from '../services/pack/device';
+import { fileUri, storageIsUsable } from '../services/pack/storage';
+
+export type FirstInstall =
+  | { phase: 'idle' | 'connecting' }
+  | { phase: 'downloading'; percent: number; sizeBytes: number }
+  | { phase: 'failed'; failure: InstallFailure };
+
+interface PackState {
+  /** Once open, it stays the same until the app ends. */
+  tour: Tour | undefined;
+  install: FirstInstall;
+}
+
+export const usePackStore = create<PackState>(() => ({
+  tour: undefined,
+  install: { phase: 'idle' },
+}));
+
+/** Opens the pack on the device, if there is one, without the network. */
+export async function openStoredPack(): Promise<void> {
+  if (usePackStore.getState().tour) return;
+  const tour = await openNewestPack(packDevice).catch(() => undefined);
+  usePackStore.setState({ tour });
+}
+
+function sweepLeftovers(): Promise<unknown> {
+  return attempt(() =>
+    packDevice.locks.inTurn(() => sweep(packDevice, usePackStore.getState().tour)),
+  );
+}
+
+async function publishedManifest(): Promise<Result<Manifest, InstallFailure>> {
+  if (!storageIsUsable()) return fail({ cause: 'insecurePage', detail: 'Not a secure context' });
+  const address = manifestAddress();
+  if (!address) return fail({ cause: 'noAddress', detail: 'EXPO_PUBLIC_PACK_URL is not a URL' });
+  return fetchManifest(packDevice, address);
+}
+
+async function downloadAndOpen(): Promise<Result<void, InstallFailure>> {
+  const manifest = await publishedManifest();
+  if (!manifest.ok) return manifest;
+  const { sizeBytes } = manifest.value;
+  let shownPercent: number | undefined;
+  const onProgress = (receivedBytes: number): void => {
+    const percent = Math.floor((100 * receivedBytes) / sizeBytes);
+    if (percent === shownPercent) return;
+    shownPercent = percent;
+    usePackStore.setState({ install: { phase: 'downloading', percent, sizeBytes } });
+  };
+  onProgress(0);
+  const installed = await installPack(packDevice, manifest.value, { onProgress });
+  if (!installed.ok) return installed;
+  await openStoredPack();
+  return usePackStore.getState().tour
+    ? succeed(undefined)
+    : fail({ cause: 'storage', detail: 'The stored pack cannot be read' });
+}
+
+/** First run and Retry. It always tries, since a device can be wrong about being offline. */
+export async function installFirstPack(): Promise<void> {
+  const { tour, install } = usePackStore.getState();
+  if (tour || install.phase === 'connecting' || install.phase === 'downloading') return;
+  usePackStore.setState({ install: { phase: 'connecting' } });
+  const result = await downloadAndOpen();
+  if (result.ok) return;
+  const offline = result.error.cause === 'unreachable' && (await readConnection()).offline;
+  const failure: InstallFailure = offline ? { ...result.error, cause: 'offline' } : result.error;
+  usePackStore.setState({ install: { phase: 'failed', failure } });
+}
+
+/** Sweeps leftovers, then looks for a published pack that is newer than all on the device. */
+export async function findUpdate(): Promise<Manifest | undefined> {
+  const { tour } = usePackStore.getState();
+  await sweepLeftovers();
+  const manifest = await publishedManifest();
+  if (!tour || !manifest.ok || manifest.value.version <= tour.pack.version) return undefined;
+  const waiting = await readTour(packDevice.storage, packFolder(manifest.value));
+  return waiting ? undefined : manifest.value;
+}
+
+/** The update opens at the next launch. */
+export function installUpdate(manifest: Manifest): Promise<Result<void, InstallFailure>> {
+  return installPack(packDevice, manifest, { open: usePackStore.getState().tour });
+}
+
+function locate(path: string): [folder: string, path: string] | undefined {
+  const { tour } = usePackStore.getState();
+  return tour && isSafePath(path) ? [packFolder(tour.pack), storedPath(path)] : undefined;
+}
+
+const uriByPath = new Map<string, ReturnType<typeof fileUri>>();
+
+/** A file's URI, null if the open pack lacks it, or a promise while a browser is still looking. */
+export function lookUpPackUri(path: string): ReturnType<typeof fileUri> {
+  const known = uriByPath.get(path);
+  if (known !== undefined) return known;
+  const place = locate(path);
+  if (!place) return null;
+  let uri = fileUri(...place);
+  if (uri !== null && typeof uri !== 'string') {
+    uri = uri.catch(() => null);
+    void uri.then(found => uriByPath.set(path, found));
+  }
+  uriByPath.set(path, uri);
+  return uri;
+}
+
+export async function packUri(path: string): Promise<string | null> {
+  return lookUpPackUri(path);
+}
+
+/** Rejects if the open pack lacks the file. */
+export async function readPackText(path: string): Promise<string> {
+  const place = locate(path);
+  const text = place && (await packDevice.storage.readText(...place));
+  if (text === undefined) throw new Error(`The pack has no ${path}`);
+  return text;
+}
+
+/** Where a film streams from; undefined unless that is an http or https address. */
+export function filmUrl(mediaUrl: string): string | undefined {
+  return webUrl(mediaUrl, manifestAddress());
+}
