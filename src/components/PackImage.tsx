@@ -1,0 +1,59 @@
+import { Image, type ImageProps } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { palette } from '../core/tokens';
+import { usePackUri } from '../shared/usePackUri';
+import { useWording } from '../shared/useWording';
+import { Icon } from './ui/Icon';
+
+interface Props
+  extends
+    Pick<ViewProps, 'className' | 'style' | 'testID'>,
+    Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'onLoad'> {
+  path: string;
+  /** Without it, the picture is decoration. */
+  label?: string;
+}
+
+/** A picture from the pack that fills its box: a skeleton while it loads, a sign if it cannot. */
+export function PackImage({
+  path,
+  label,
+  className = '',
+  style,
+  testID,
+  ...imageProps
+}: Props): ReactNode {
+  const { t } = useWording();
+  const uri = usePackUri(path);
+  const [failedPath, setFailedPath] = useState<string>();
+  const missing = uri === null || failedPath === path;
+
+  return (
+    <View
+      testID={testID}
+      style={style}
+      className={`items-center justify-center overflow-hidden bg-raised ${className}`}
+    >
+      {missing && (
+        <View accessible role="img" aria-label={t('common.pictureMissing')}>
+          <Icon icon={ImageOff} size={24} colour={palette.ash} />
+        </View>
+      )}
+      {uri && !missing && (
+        <Image
+          source={{ uri }}
+          recyclingKey={path}
+          accessible={label !== undefined}
+          accessibilityLabel={label ?? ''}
+          contentFit="cover"
+          draggable={false}
+          onError={() => setFailedPath(path)}
+          style={StyleSheet.absoluteFill}
+          {...imageProps}
+        />
+      )}
+    </View>
+  );
+}

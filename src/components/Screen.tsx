@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackButton } from './BackButton';
+import { Text } from './ui/Text';
+
+interface Props {
+  title: string;
+  eyebrow?: string;
+  /** Round buttons at the right of the title. */
+  actions?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** For a list that scrolls by itself: the children get the full width and no gutter. */
+  ownScrolling?: boolean;
+  children: ReactNode;
+}
+
+const COLUMN = 'w-full max-w-measure self-center px-gutter';
+
+/** The frame of a plain screen. In the stack it has a back button; a tab has a large title. */
+export function Screen({
+  title,
+  eyebrow,
+  actions,
+  footer,
+  ownScrolling,
+  children,
+}: Props): ReactNode {
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const isTab = useNavigation().getState()?.type === 'tab';
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View
+        className="flex-1 bg-night"
+        style={{
+          paddingTop: top,
+          paddingLeft: left,
+          paddingRight: right,
+          paddingBottom: isTab ? 0 : bottom,
+        }}
+      >
+        <View className={`flex-row items-center gap-3 py-3 ${ownScrolling ? 'px-gutter' : COLUMN}`}>
+          {!isTab && <BackButton />}
+          <View className="flex-1">
+            {eyebrow && (
+              <Text variant="label" tone="candle" numberOfLines={1}>
+                {eyebrow}
+              </Text>
+            )}
+            <Text variant={isTab ? 'title' : 'heading'} aria-level={1} numberOfLines={2}>
+              {title}
+            </Text>
+          </View>
+          {actions}
+        </View>
+        {ownScrolling ? (
+          <View className="flex-1">{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+            <View className={`gap-4 pb-8 pt-1 ${COLUMN}`}>{children}</View>
+          </ScrollView>
+        )}
+        {footer && (
+          <View className="border-t border-hairline">
+            <View className={`gap-2 py-3 ${COLUMN}`}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Stop } from '../core/tour';
+import { useWording } from '../shared/useWording';
+import { useIsVisited } from '../stores/visitStore';
+import { PackImage } from './PackImage';
+import { StopBadge } from './StopBadge';
+import { Row, type RowProps } from './ui/Row';
+
+interface Props extends Omit<RowProps, 'title' | 'leading'> {
+  stop: Stop;
+  withPicture?: boolean;
+}
+
+/** A window in a list: its badge, title, kind and date, then any further details. */
+export function StopRow({ stop, withPicture, details = [], ...props }: Props): ReactNode {
+  const { t, local, kindAndDate } = useWording();
+  const visited = useIsVisited(stop.window.id);
+  const title = local(stop.window.title);
+  const lines = [kindAndDate(stop.subject), ...details];
+  const number = t('common.windowNumber', { number: stop.window.number });
+  const badge = <StopBadge stop={stop} visited={visited} />;
+
+  return (
+    <Row
+      aria-label={[number, title, ...lines, visited && t('common.visited')]
+        .filter(Boolean)
+        .join(', ')}
+      title={title}
+      details={lines}
+      leading={
+        withPicture ? (
+          <View className="pl-2 pt-1">
+            <PackImage path={stop.overlays[0].thumbUrl} className="h-16 w-16 rounded-control" />
+            <View className="absolute -left-1.5 -top-1.5">{badge}</View>
+          </View>
+        ) : (
+          badge
+        )
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import type { Tone } from '../../core/tokens';
+
+// Titles are large already and grow by a third at most; all other text follows the user's size.
+const VARIANTS = {
+  title:
+    'font-display text-[26px] leading-[32px] web:text-[min(1.625rem,8.2vw,34px)] web:leading-tight',
+  heading: 'font-label text-[18px] leading-[24px] web:text-[min(1.125rem,24px)] web:leading-snug',
+  label: 'font-label text-xs uppercase tracking-[0.8px]',
+  body: 'font-body text-base',
+  strong: 'font-strong text-base',
+  small: 'font-body text-sm',
+  smallStrong: 'font-strong text-sm',
+  caption: 'font-caption text-xl',
+} as const;
+
+const TONES: Record<Tone, string> = {
+  chalk: 'text-chalk',
+  ash: 'text-ash',
+  candle: 'text-candle',
+  night: 'text-night',
+  alarm: 'text-alarm',
+};
+
+interface Props extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'chalk',
+  className = '',
+  ...props
+}: Props): ReactNode {
+  const isTitle = variant === 'title' || variant === 'heading';
+  return (
+    <NativeText
+      role={isTitle ? 'heading' : undefined}
+      aria-level={variant === 'heading' ? 2 : undefined}
+      maxFontSizeMultiplier={isTitle ? 1.33 : 2}
+      android_hyphenationFrequency="normal"
+      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      {...props}
+    />
+  );
+}

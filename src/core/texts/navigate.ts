@@ -1,0 +1,3 @@
+import { bothLanguages } from './bothLanguages';
+
+export const navigate = bothLanguages({ en: {}, de: {} });

@@ -1,0 +1,3 @@
+import { bothLanguages } from './bothLanguages';
+
+export const place = bothLanguages({ en: {}, de: {} });

@@ -1,0 +1,40 @@
+/** The one token set. `tailwind.config.ts` turns it into classes. */
+export const palette = {
+  night: '#050505',
+  card: '#0A0A0A',
+  raised: '#141414',
+  hairline: 'rgba(245,240,232,0.12)',
+  /** The edge of a control, or a track: 3:1 against the page. */
+  edge: '#6E675B',
+  /** Behind text that lies over the camera, a picture or the map. */
+  veil: 'rgba(5,5,5,0.8)',
+  clear: 'rgba(5,5,5,0)',
+  chalk: '#F5F0E8',
+  ash: '#B8AF9E',
+  candle: '#C9A84C',
+  candleWash: '#241F10',
+  candleLine: 'rgba(201,168,76,0.32)',
+  alarm: '#F08A80',
+} as const;
+
+export type Tone = 'chalk' | 'ash' | 'candle' | 'night' | 'alarm';
+
+export const typefaces = {
+  display: 'MontserratAlternates_700Bold',
+  label: 'MontserratAlternates_600SemiBold',
+  body: 'DMSans_400Regular',
+  strong: 'DMSans_600SemiBold',
+  caption: 'InstrumentSerif_400Regular_Italic',
+} as const;
+
+export const metrics = {
+  gutter: 20,
+  touch: 44,
+  corner: 18,
+  /** From this width on, screens use their tablet layout. */
+  wide: 768,
+  /** The widest column of running text. */
+  measure: 720,
+} as const;
+
+export const candleGlow = `0 0 24px ${palette.candleLine}`;

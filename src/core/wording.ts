@@ -1,0 +1,66 @@
+import 'intl-pluralrules';
+import { createInstance, type ParseKeys, type TFunction } from 'i18next';
+import { formatDate } from './dates';
+import { inLanguage, type Bilingual, type Language } from './language';
+import type { Subject } from './model/content';
+import { catalogueIn, type Catalogue } from './texts/catalogue';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Catalogue };
+  }
+}
+
+export type TextKey = ParseKeys;
+
+/** Everything that turns a key or a value into words of one language. */
+export interface Wording {
+  language: Language;
+  t: TFunction;
+  /** A text from the pack. */
+  local: (text: Bilingual) => string;
+  date: (date: string) => string;
+  /** "Event · 9 October 1989" */
+  kindAndDate: (subject: Subject) => string;
+  distance: (metres: number) => string;
+  fileSize: (bytes: number) => string;
+}
+
+const i18n = createInstance();
+void i18n.init({
+  initAsync: false,
+  lng: 'en',
+  resources: { de: { translation: catalogueIn('de') }, en: { translation: catalogueIn('en') } },
+  fallbackLng: ['en', 'de'],
+  returnEmptyString: false,
+  interpolation: { escapeValue: false },
+});
+
+function createWording(language: Language): Wording {
+  const t = i18n.getFixedT(language);
+  const rounded = (value: number): string =>
+    value.toFixed(value < 9.95 ? 1 : 0).replace('.', t('common.decimalMark'));
+  const date = (text: string): string => formatDate(text, language);
+
+  return {
+    language,
+    t,
+    local: text => inLanguage(text, language),
+    date,
+    kindAndDate: subject => `${t(`common.kind.${subject.kind}`)} · ${date(subject.date)}`,
+    distance: metres => {
+      // GPS is no finer than this.
+      const step = metres < 100 ? 5 : 10;
+      const amount = Math.round(metres / step) * step;
+      return amount < 1000
+        ? t('common.units.metres', { amount })
+        : t('common.units.kilometres', { amount: rounded(metres / 1000) });
+    },
+    fileSize: bytes => t('common.units.megabytes', { amount: rounded(Math.max(bytes / 1e6, 0.1)) }),
+  };
+}
+
+export const wordings: Record<Language, Wording> = {
+  de: createWording('de'),
+  en: createWording('en'),
+};

@@ -1,0 +1,75 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { CrashGuard } from '../components/CrashGuard';
+import { NotFound } from '../components/NotFound';
+import type { StackParams } from '../core/screenParams';
+import { palette } from '../core/tokens';
+import { ArScreen } from '../screens/ar/ArScreen';
+import { TrackScreen } from '../screens/audio/TrackScreen';
+import { NavigateScreen } from '../screens/navigate/NavigateScreen';
+import { AddToRouteScreen } from '../screens/routes/AddToRouteScreen';
+import { RouteEditorScreen } from '../screens/routes/RouteEditorScreen';
+import { RouteRunScreen } from '../screens/routes/RouteRunScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SourceScreen } from '../screens/sources/SourceScreen';
+import { WindowSourcesScreen } from '../screens/sources/WindowSourcesScreen';
+import { SubjectScreen } from '../screens/subject/SubjectScreen';
+import { WindowScreen } from '../screens/window/WindowScreen';
+import { usePackUpdate } from '../shared/usePackUpdate';
+import { useWording } from '../shared/useWording';
+import { links } from './links';
+import { TourTabs } from './TourTabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const theme: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: palette.candle,
+    background: palette.night,
+    card: palette.card,
+    text: palette.chalk,
+    border: palette.candleLine,
+  },
+};
+
+export function TourStack(): ReactNode {
+  const { t } = useWording();
+  const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
+  usePackUpdate();
+
+  // `getComponent` leaves a screen's code unevaluated until it is opened.
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={links}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      >
+        <Stack.Screen name="Tabs" component={TourTabs} />
+        <Stack.Screen name="Window" getComponent={() => WindowScreen} />
+        <Stack.Screen
+          name="Ar"
+          getComponent={() => ArScreen}
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
+        <Stack.Screen name="Navigate" getComponent={() => NavigateScreen} />
+        <Stack.Screen name="Subject" getComponent={() => SubjectScreen} />
+        <Stack.Screen name="WindowSources" getComponent={() => WindowSourcesScreen} />
+        <Stack.Screen name="Source" getComponent={() => SourceScreen} />
+        <Stack.Screen name="Track" getComponent={() => TrackScreen} />
+        <Stack.Screen name="AddToRoute" getComponent={() => AddToRouteScreen} />
+        <Stack.Screen name="RouteEditor" getComponent={() => RouteEditorScreen} />
+        <Stack.Screen name="RouteRun" getComponent={() => RouteRunScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="NotFound" getComponent={() => NotFound} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

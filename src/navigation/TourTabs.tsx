@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { CrashGuard } from '../components/CrashGuard';
+import type { TabParams } from '../core/screenParams';
+import { AudioScreen } from '../screens/audio/AudioScreen';
+import { MapScreen } from '../screens/map/MapScreen';
+import { RoutesScreen } from '../screens/routes/RoutesScreen';
+import { SavedScreen } from '../screens/saved/SavedScreen';
+import { SourcesScreen } from '../screens/sources/SourcesScreen';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function TourTabs(): ReactNode {
+  return (
+    <Tabs.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+    >
+      <Tabs.Screen name="Map" getComponent={() => MapScreen} />
+      <Tabs.Screen name="Routes" getComponent={() => RoutesScreen} />
+      <Tabs.Screen name="Sources" getComponent={() => SourcesScreen} />
+      <Tabs.Screen name="Audio" getComponent={() => AudioScreen} />
+      <Tabs.Screen name="Saved" getComponent={() => SavedScreen} />
+    </Tabs.Navigator>
+  );
+}

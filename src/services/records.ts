@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type * as z from 'zod';
+import { RECORD_FORMAT_VERSION, storedRecordSchema } from '../core/model/records';
+import { fail, succeed, type Result } from '../core/result';
+
+export type RecordFailure = 'readFailed' | 'newerRecord' | 'writeFailed';
+
+/** An absent record is `undefined`; one that cannot be read is a failure. */
+export async function readRecord<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Result<Value | undefined, RecordFailure>> {
+  try {
+    const text = await AsyncStorage.getItem(key);
+    if (text === null) return succeed(undefined);
+    const { formatVersion, value } = storedRecordSchema.parse(JSON.parse(text));
+    if (formatVersion > RECORD_FORMAT_VERSION) return fail('newerRecord');
+    return succeed(schema.parse(value));
+  } catch {
+    return fail('readFailed');
+  }
+}
+
+export async function writeRecord<Value>(
+  key: string,
+  value: Value,
+): Promise<Result<Value, RecordFailure>> {
+  try {
+    await AsyncStorage.setItem(
+      key,
+      JSON.stringify({ formatVersion: RECORD_FORMAT_VERSION, value }),
+    );
+    return succeed(value);
+  } catch {
+    return fail('writeFailed');
+  }
+}

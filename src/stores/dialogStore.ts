@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+
+export interface Question {
+  eyebrow?: string;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** Without it, the dialog only informs. */
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+interface OpenQuestion extends Question {
+  answer: (confirmed: boolean) => void;
+}
+
+export const useDialogStore = create<{ waiting: OpenQuestion[] }>(() => ({ waiting: [] }));
+
+/** Shows a dialog after any that is open, and resolves to whether the user confirmed. */
+export function ask(question: Question): Promise<boolean> {
+  return new Promise(resolve => {
+    const open: OpenQuestion = {
+      ...question,
+      answer: confirmed => {
+        useDialogStore.setState(({ waiting }) => ({ waiting: waiting.filter(q => q !== open) }));
+        resolve(confirmed);
+      },
+    };
+    useDialogStore.setState(({ waiting }) => ({ waiting: [...waiting, open] }));
+  });
+}

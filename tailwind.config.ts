@@ -1,0 +1,28 @@
+import type { Config } from 'tailwindcss';
+import { metrics, palette, typefaces } from './src/core/tokens';
+
+// Spacing is in px, so that a larger text size grows the text and not the gaps.
+const steps = [
+  0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 32, 40, 48,
+];
+
+export default {
+  content: ['./App.tsx', './src/**/*.tsx'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset is no ES module
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: { ...palette, transparent: 'transparent' },
+    fontFamily: typefaces,
+    spacing: {
+      ...Object.fromEntries(steps.map(step => [step, `${step * 4}px`])),
+      px: '1px',
+      gutter: `${metrics.gutter}px`,
+      touch: `${metrics.touch}px`,
+    },
+    extend: {
+      borderRadius: { control: '14px', card: `${metrics.corner}px` },
+      maxWidth: { measure: `${metrics.measure}px` },
+    },
+  },
+} satisfies Config;

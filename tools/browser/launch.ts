@@ -1,0 +1,53 @@
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { delimiter, join, resolve } from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+
+const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const APPLICATIONS = [
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
+];
+
+/** `CHROME_PATH`, or else the installed Chrome or Chromium. */
+export function findBrowser(): string | undefined {
+  const { CHROME_PATH, PATH = '' } = process.env;
+  const onPath = PATH.split(delimiter).flatMap(folder => COMMANDS.map(name => join(folder, name)));
+  return (CHROME_PATH ? [CHROME_PATH] : [...onPath, ...APPLICATIONS]).find(existsSync);
+}
+
+/** A camera feed of pure green, a colour that no picture in the app has. */
+function greenFeed(): string {
+  const file = resolve('.cache/green-feed.y4m');
+  if (!existsSync(file)) {
+    const pixels = 320 * 240;
+    const planes = [
+      Buffer.alloc(pixels, 145),
+      Buffer.alloc(pixels / 4, 54),
+      Buffer.alloc(pixels / 4, 34),
+    ];
+    mkdirSync('.cache', { recursive: true });
+    writeFileSync(
+      file,
+      Buffer.concat([Buffer.from('YUV4MPEG2 W320 H240 F10:1 C420\nFRAME\n'), ...planes]),
+    );
+  }
+  return file;
+}
+
+/** A browser with a fake camera that can reach this machine alone. */
+export function browserOptions(cameraFeed: string = greenFeed()): LaunchOptions {
+  return {
+    executablePath: findBrowser(),
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${cameraFeed}`,
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    ],
+  };
+}

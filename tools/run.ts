@@ -1,0 +1,16 @@
+import { spawnSync } from 'node:child_process';
+
+/** Runs a shell command in the open, and ends this process if it fails. */
+export function run(command: string, env: Record<string, string> = {}): void {
+  const { status } = spawnSync(command, {
+    shell: true,
+    stdio: 'inherit',
+    // Expo's commands would otherwise call its own servers.
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...env },
+  });
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+export function publishSample(): void {
+  run('tsx tools/pack/cli.ts tours/leipzig --out public/pack', { INIT_CWD: process.cwd() });
+}
