@@ -36,3 +36,10 @@ export async function expectWholePack(app, { manifest, entries }) {
     expect([path, Buffer.compare(files.read(await app.packUri(path)), bytes)]).toEqual([path, 0]);
   }
 }
+
+/** Runs the first install of a new run of the app, and returns that run. */
+export async function firstRun() {
+  const app = await launchPackStore();
+  await app.installFirstPack();
+  return app;
+}

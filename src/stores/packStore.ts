@@ -50,6 +50,9 @@ async function publishedManifest(): Promise<Result<Manifest, InstallFailure>> {
 }
 
 async function downloadAndOpen(): Promise<Result<void, InstallFailure>> {
+  // Another tab may have installed it since the launch.
+  await openStoredPack();
+  if (usePackStore.getState().tour) return succeed(undefined);
   const manifest = await publishedManifest();
   if (!manifest.ok) return manifest;
   const { sizeBytes } = manifest.value;

@@ -4,13 +4,13 @@ import type { Tour } from '../tour';
 import { checkContent } from './checkContent';
 import type { Bytes, PackDevice } from './device';
 import { attempt, Refusal, toFailure, type InstallCause, type InstallFailure } from './failure';
+import { PIECE_BYTES } from './fetchPieces';
 import { downloadFolder, packFolder, RECORD_FILE } from './folders';
 import { storedPath } from './paths';
 import { readTour, sweep } from './storedPacks';
 import { damagedZip, readZipDirectory, unpackedBytes } from './zipDirectory';
 import { openZipDownload, type ZipDownload } from './zipDownload';
 import { readZipEntry } from './zipEntry';
-import { PIECE_BYTES } from './fetchPieces';
 
 /** After these the pieces so far are good, and the next try goes on with them. */
 const RESUMABLE: InstallCause[] = ['unreachable', 'timeout', 'server', 'notATour'];

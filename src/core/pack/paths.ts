@@ -15,7 +15,7 @@ export function storedPath(path: string): string {
 export function isSafePath(path: string): boolean {
   const stored = escaped(path);
   return (
-    !/^[a-z]:|[\\\x00-\x1f]/i.test(path) &&
+    !/^[a-z]:|[\x00-\x1f]/i.test(path) &&
     stored.length <= MAX_PATH_LENGTH &&
     stored.split('/').every(name => !/^\.{0,2}$/.test(name) && name.length <= MAX_NAME_LENGTH)
   );

@@ -1,15 +1,15 @@
 import type { HttpReply, HttpRequest, PackDevice } from './device';
 import { Refusal } from './failure';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 /** A reply that brings this much gets its time anew, so that a slow line finishes. */
 const BYTES_THAT_RENEW = 32_000;
 
-/** Makes one request under the deadline, and ends it when `use` is done with the reply. */
+/** Makes one request under the deadline, and ends it when `consume` is done with the reply. */
 export async function request<Value>(
   device: Pick<PackDevice, 'get'>,
   { url, range, signal }: Omit<HttpRequest, 'signal'> & { signal?: AbortSignal },
-  use: (reply: HttpReply) => Promise<Value>,
+  consume: (reply: HttpReply) => Promise<Value>,
 ): Promise<Value> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
@@ -27,6 +27,7 @@ export async function request<Value>(
     const reply = await device.get({ url, range, signal: controller.signal }).catch(refuse);
     // 511 is how a well-mannered hotspot asks for a login.
     if (reply.status === 511) throw new Refusal('notATour', 'HTTP 511');
+    if (reply.status === 416) throw new Refusal('damaged', 'The file is shorter than it should be');
     if (reply.status !== 200 && reply.status !== 206) {
       throw new Refusal('server', `HTTP ${reply.status}`);
     }
@@ -40,7 +41,7 @@ export async function request<Value>(
       }
       return chunk;
     };
-    return await use({ ...reply, read });
+    return await consume({ ...reply, read });
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abort);

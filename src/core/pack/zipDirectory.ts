@@ -78,8 +78,10 @@ function parseRecords(directory: Bytes, limit: number): ZipEntry[] {
     const commentAt = extraAt + view.getUint16(at + 30, true);
     next = commentAt + view.getUint16(at + 32, true);
 
-    const path = decoder.decode(directory.subarray(nameAt, extraAt));
-    if (path.endsWith('/')) continue;
+    // Some tools on Windows write backslashes, and tar starts every name with "./".
+    const name = decoder.decode(directory.subarray(nameAt, extraAt)).replace(/\\/g, '/');
+    if (name.endsWith('/')) continue;
+    const path = name.replace(/^\.\//, '');
     const encrypted = view.getUint16(at + 8, true) & 1;
     const method = view.getUint16(at + 10, true);
     if (encrypted || (method !== METHOD.stored && method !== METHOD.deflated)) {
