@@ -1,0 +1,77 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
+import { succeed, type Result } from '../../../src/core/result';
+import {
+  hashFile,
+  readJson,
+  sha256,
+  shortHash,
+  sizeOf,
+  writeAtomically,
+  writeJson,
+} from '../files';
+
+/** A finished file in the cache, named by its content. */
+export interface Asset {
+  name: string;
+  hash: string;
+  bytes: number;
+}
+
+/** A file made ready for phones. */
+export interface Media {
+  /** The pages of a scan, or else one file. */
+  files: Asset[];
+  thumb?: Asset;
+  width?: number;
+  height?: number;
+  durationSec?: number;
+}
+
+export type Prepared = Promise<Result<Media, string>>;
+
+// A change to the code in this folder, or to the image library, makes every entry stale.
+const MAKER = sha256(
+  JSON.stringify(sharp.versions) +
+    readdirSync(__dirname)
+      .filter(name => name.endsWith('.ts'))
+      .map(name => readFileSync(path.join(__dirname, name), 'utf8'))
+      .join(''),
+);
+
+export class MediaCache {
+  constructor(readonly folder: string) {}
+
+  pathOf(asset: Asset): string {
+    return path.join(this.folder, asset.name);
+  }
+
+  store(extension: string, write: (file: string) => Promise<unknown>): Promise<Asset> {
+    return writeAtomically(this.folder, async temporary => {
+      await write(temporary);
+      const hash = await hashFile(temporary);
+      return { name: `${shortHash(hash)}${extension}`, hash, bytes: statSync(temporary).size };
+    });
+  }
+
+  storeBytes(extension: string, data: string | Uint8Array): Promise<Asset> {
+    return this.store(extension, file => writeFile(file, data));
+  }
+
+  /** Runs `prepare` unless this file, unchanged, has had this treatment before. */
+  async remember(treatment: string, file: string, prepare: () => Prepared): Prepared {
+    const { size, mtimeMs, ctimeMs, ino } = statSync(file);
+    const key = sha256(JSON.stringify([MAKER, treatment, file, size, mtimeMs, ctimeMs, ino]));
+    const record = path.join(this.folder, 'records', `${key}.json`);
+    const known = (await readJson(record)) as Media | undefined;
+    const isWhole = (asset?: Asset): boolean =>
+      !asset || sizeOf(this.pathOf(asset)) === asset.bytes;
+    if (known && [...known.files, known.thumb].every(isWhole)) return succeed(known);
+
+    const prepared = await prepare();
+    if (prepared.ok) await writeJson(record, prepared.value);
+    return prepared;
+  }
+}

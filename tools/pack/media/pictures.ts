@@ -1,0 +1,74 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { fail, succeed } from '../../../src/core/result';
+import { causeOf } from '../problems';
+import type { Asset, MediaCache, Prepared } from './cache';
+
+const FORMATS = ['jpeg', 'png', 'tiff', 'webp'];
+const PICTURE = { longestSide: 2048, quality: 82 };
+const THUMBNAIL = { longestSide: 400, quality: 70 };
+// An A0 poster at 600 dpi.
+const MOST_PIXELS = 600_000_000;
+const MOST_PAGES = 500;
+
+const FILM_THUMBNAIL = `<svg xmlns="http://www.w3.org/2000/svg" width="400" height="300">
+  <rect width="400" height="300" fill="#222"/>
+  <path d="M0 30H400M0 270H400" stroke="#555" stroke-width="22" stroke-dasharray="20 20"
+    stroke-dashoffset="30"/>
+</svg>`;
+
+// The library's own cache goes by file name, and would serve a replaced scan's old pixels.
+sharp.cache(false);
+
+// Scanners cause harmless warnings; a cut-off file is still an error.
+const open = (file: string, page = 0): Sharp =>
+  sharp(file, { page, autoOrient: true, failOn: 'error', limitInputPixels: MOST_PIXELS });
+
+/** The result is sRGB and has no metadata, as sharp copies none unasked. */
+const toJpeg = (picture: Sharp, { longestSide, quality }: typeof PICTURE): Promise<Buffer> =>
+  picture
+    .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality })
+    .toBuffer();
+
+/** Scanners add a small copy of a scan as a further page. */
+const isPreviewOf = (scan: Metadata, page: Metadata): boolean =>
+  page.width * 4 <= scan.width &&
+  Math.abs(page.width / page.height - scan.width / scan.height) < 0.02;
+
+async function withThumbnail(cache: MediaCache, files: Asset[], first: Buffer): Prepared {
+  const { width, height } = await sharp(first).metadata();
+  const thumb = await cache.storeBytes('.jpg', await toJpeg(sharp(first), THUMBNAIL));
+  return succeed({ files, thumb, width, height });
+}
+
+export async function preparePicture(cache: MediaCache, file: string): Prepared {
+  const pages: Buffer[] = [];
+  try {
+    const scan = await open(file).metadata();
+    if (!FORMATS.includes(scan.format)) return fail('is not a JPEG, PNG or TIFF picture');
+    const pageCount = scan.format === 'tiff' ? (scan.pages ?? 1) : 1;
+    if (pageCount > MOST_PAGES) return fail(`has more than ${MOST_PAGES} pages`);
+    for (let page = 0; page < pageCount; page += 1) {
+      if (page > 0 && isPreviewOf(scan, await open(file, page).metadata())) continue;
+      pages.push(await toJpeg(open(file, page), PICTURE));
+    }
+  } catch (error) {
+    return fail(`cannot be read as a JPEG, PNG or TIFF picture (${causeOf(error)})`);
+  }
+  const files: Asset[] = [];
+  for (const page of pages) files.push(await cache.storeBytes('.jpg', page));
+  return pages[0] ? withThumbnail(cache, files, pages[0]) : fail('has no page');
+}
+
+/** For generated pictures, which are ready for phones and would only lose by a second encoding. */
+export async function adoptPicture(cache: MediaCache, file: string): Prepared {
+  const picture = await readFile(file);
+  return withThumbnail(cache, [await cache.storeBytes(path.extname(file), picture)], picture);
+}
+
+export async function neutralFilmThumbnail(cache: MediaCache): Promise<Asset> {
+  return cache.storeBytes('.jpg', await toJpeg(sharp(Buffer.from(FILM_THUMBNAIL)), THUMBNAIL));
+}

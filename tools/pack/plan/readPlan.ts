@@ -1,0 +1,101 @@
+import { readFileSync, statSync } from 'node:fs';
+import { metresBetween, type LatLng } from '../../../src/core/geo';
+import { PLAN_LAYERS, type PlanFeature, type StreetPlan } from '../../../src/core/model/streetPlan';
+import { fail, succeed, type Result } from '../../../src/core/result';
+import { NOT_FOUND, type Folder } from '../folder';
+import { fileLimitProblem } from '../limits';
+import { TOUR_RADIUS_M } from '../places';
+import { causeOf, quote, type Findings } from '../problems';
+import type { Row } from '../tables/row';
+import { collectionSchema, simpleGeometries } from './geoJson';
+import { guessLayer } from './planLayer';
+
+interface PlanFile {
+  features: PlanFeature[];
+  attribution?: string;
+}
+
+function readJsonFile(folder: Folder, name: string): Result<unknown, string> {
+  const found = folder.find(name);
+  if (!found.ok) return fail(`${NOT_FOUND[found.error]} plan/`);
+  const tooLarge = fileLimitProblem(statSync(found.value).size);
+  if (tooLarge) return fail(tooLarge);
+  try {
+    return succeed(JSON.parse(new TextDecoder().decode(readFileSync(found.value))));
+  } catch (error) {
+    return fail(`is not GeoJSON (${causeOf(error)})`);
+  }
+}
+
+function readPlanFile(folder: Folder, fileName: string): Result<PlanFile, string> {
+  const json = readJsonFile(folder, fileName);
+  if (!json.ok) return json;
+  const collection = collectionSchema.safeParse(json.value);
+  if (!collection.success) {
+    const [issue] = collection.error.issues;
+    const index = issue?.path[1];
+    if (typeof index !== 'number') return fail('is not a GeoJSON FeatureCollection');
+    return fail(`feature ${index + 1}: ${issue?.message}`);
+  }
+
+  const features: PlanFeature[] = [];
+  for (const [index, { properties, geometry: whole }] of collection.data.features.entries()) {
+    const tags = properties ?? {};
+    // In OpenStreetMap `layer` is a number: the level of a bridge or tunnel.
+    const named = typeof tags.layer === 'string' && /\p{L}/u.test(tags.layer) ? tags.layer : '';
+    const stated = PLAN_LAYERS.find(layer => layer.toLowerCase() === named.toLowerCase());
+    const name = typeof tags.name === 'string' ? tags.name.trim() || undefined : undefined;
+    for (const geometry of whole ? simpleGeometries(whole) : []) {
+      const layer = stated ?? guessLayer(tags, geometry.type, fileName);
+      if (layer) features.push({ type: 'Feature', properties: { layer, name }, geometry });
+      else if (named) {
+        return fail(
+          `feature ${index + 1}: the layer ${quote(named)} is none of ${PLAN_LAYERS.join(', ')}`,
+        );
+      }
+    }
+  }
+  return succeed({ features, attribution: collection.data.attribution });
+}
+
+function isNear(centre: LatLng, { geometry }: PlanFeature): boolean {
+  const [lng = 0, lat = 0] = geometry.coordinates.flat(2);
+  return metresBetween(centre, { lat, lng }) <= TOUR_RADIUS_M;
+}
+
+/** Joins the files of plan/ into the pack's one street plan. Undefined where there is none. */
+export function readPlan(
+  folder: Folder,
+  tour: { row?: Row; centre?: LatLng },
+  findings: Findings,
+): { plan: StreetPlan; credit: string } | undefined {
+  const { row, centre } = tour;
+  const files = folder
+    .names()
+    .filter(name => /\.(geo)?json$/i.test(name))
+    .flatMap(name => {
+      const file = `plan/${name}`;
+      const read = readPlanFile(folder, name);
+      if (!read.ok) findings.problems.push({ file, message: read.error });
+      else if (read.value.features.length === 0) {
+        findings.notices.push({ file, message: 'has nothing that the plan shows' });
+      } else if (centre && !read.value.features.some(feature => isNear(centre, feature))) {
+        const cause =
+          'it shows another city, or latitude and longitude are swapped here or in windows.csv';
+        findings.problems.push({ file, message: `lies far from the windows: ${cause}` });
+      } else return read.value;
+      return [];
+    });
+  if (files.length === 0) return undefined;
+
+  let credit = row?.text('planCredit') ?? '';
+  for (const { attribution } of files) {
+    if (attribution && !credit.includes(attribution)) {
+      credit = [credit, attribution].filter(Boolean).join('; ');
+    }
+  }
+  if (!credit) row?.reportEmpty('planCredit', 'the street plan needs a credit');
+  const depth = (feature: PlanFeature): number => PLAN_LAYERS.indexOf(feature.properties.layer);
+  const features = files.flatMap(file => file.features).sort((a, b) => depth(a) - depth(b));
+  return { plan: { type: 'FeatureCollection', features }, credit };
+}
