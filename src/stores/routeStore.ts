@@ -1,1 +1,5 @@
-export async function loadRoutes(): Promise<void> {}
+import { useRunStore } from './runStore';
+
+export async function loadRoutes(): Promise<void> {
+  await useRunStore.load();
+}

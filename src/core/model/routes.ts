@@ -1,0 +1,28 @@
+import * as z from 'zod';
+
+export const userRouteSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** May name windows that the open pack lacks. */
+  windowIds: z.array(z.string()),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+
+export const routeRunSchema = z.object({
+  routeId: z.string(),
+  kind: z.enum(['theme', 'user']),
+  /** Into the run's own `windowIds`. */
+  index: z.int().nonnegative(),
+  state: z.enum(['active', 'paused', 'finished']),
+  // Copied from the route, so that the run outlives it.
+  name: z.string(),
+  windowIds: z.array(z.string()),
+});
+
+export type UserRoute = z.infer<typeof userRouteSchema>;
+export type RouteRun = z.infer<typeof routeRunSchema>;
+
+/** What a theme route and a user's route have in common. */
+export type RoutePlan = Pick<RouteRun, 'routeId' | 'kind' | 'name' | 'windowIds'>;
+export type RouteDraft = Pick<UserRoute, 'id' | 'name' | 'windowIds'>;

@@ -1,0 +1,45 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StopRow } from '../../../components/StopRow';
+import { Button } from '../../../components/ui/Button';
+import type { Stop } from '../../../core/tour';
+import { useAppNavigation } from '../../../shared/useAppNavigation';
+
+interface Props {
+  stops: Stop[];
+  showLabel: string;
+  hideLabel: string;
+  /** Whose stops these are, where a screen has several such lists. */
+  owner?: string;
+}
+
+/** A list of windows that opens on request. Each row leads to its window. */
+export function FoldedStops({ stops, showLabel, hideLabel, owner }: Props): ReactNode {
+  const navigation = useAppNavigation();
+  const [open, setOpen] = useState(false);
+  const label = open ? hideLabel : showLabel;
+
+  return (
+    <View className="-my-2">
+      <Button
+        kind="quiet"
+        className="self-start"
+        icon={open ? ChevronUp : ChevronDown}
+        label={label}
+        aria-label={owner ? `${label}: ${owner}` : label}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+      />
+      {open &&
+        stops.map(stop => (
+          <StopRow
+            key={stop.window.id}
+            stop={stop}
+            onPress={() => navigation.navigate('Window', { windowId: stop.window.id })}
+          />
+        ))}
+    </View>
+  );
+}
