@@ -1,7 +1,8 @@
 import { createH264MP4Encoder } from 'h264-mp4-encoder';
 import sharp from 'sharp';
 import { LANGUAGES, inLanguage, type Bilingual } from '../../src/core/language';
-import { DRAWING_WIDTH, drawScene } from './drawing/drawing';
+import { drawScene } from './drawing/drawing';
+import { DRAWING_WIDTH } from './drawing/scene';
 import { HOUSE_COLOURS, label } from './label';
 import { lettering, textWidth, type TextStyle } from './lettering';
 import type { DrawingRecipe } from './recipe';

@@ -7,14 +7,14 @@ const LIGHTS = ['day', 'dusk', 'night', 'today'] as const;
 const VIEWS = ['view1', 'view2'] as const;
 const BUILDINGS = ['church', 'hall', 'block', 'houses'] as const;
 const VARIANTS = {
-  church: ['tower', 'spire', 'gable', 'nave', 'rebuilt'],
+  church: ['tower', 'spire', 'lantern', 'gable', 'nave', 'rebuilt'],
   hall: ['portico', 'dome', 'tower', 'arches', 'gables', 'round'],
   block: ['glass', 'metal', 'highrise', 'mast', 'pavilion'],
   houses: ['gable'],
 } as const;
 const PARTS = [
-  ...['crowd', 'group', 'queue', 'police', 'watchers', 'musicians', 'readers'],
-  ...['banners', 'flags', 'candles', 'leaflets', 'stage', 'loudspeakers'],
+  ...['crowd', 'group', 'queue', 'police', 'shields', 'watchers', 'musicians', 'readers'],
+  ...['banners', 'flags', 'bunting', 'candles', 'leaflets', 'stage', 'loudspeakers', 'cameras'],
   ...['tram', 'lorry', 'tank', 'water-cannon'],
   ...['rain', 'winter', 'river', 'dust', 'decay'],
 ] as const;

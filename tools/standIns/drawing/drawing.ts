@@ -1,21 +1,66 @@
-import type { DrawingRecipe } from '../recipe';
-import { disc, joined, polygon, rect } from '../svg';
+import type { DrawingRecipe, Part } from '../recipe';
+import { joined, placed, type Shapes } from '../svg';
+import { bunting, dust, leaflets, rain } from './air';
+import { block } from './blocks';
+import { church } from './churches';
+import { banners, crowd, flags } from './crowd';
+import { cameras, lamps, loudspeakers, stage, trees } from './furniture';
+import { ground } from './ground';
+import { hall } from './halls';
+import { houses, neighbours } from './houses';
+import { paintOf } from './masonry';
+import { group, musicians, police, queue, readers, watchers } from './people';
+import { GROUND, sceneOf, type Scene, type Standing } from './scene';
+import { sky, skyline } from './sky';
+import { streetSides } from './street';
+import { lorry, tank, tram, waterCannon } from './vehicles';
 
-export const DRAWING_WIDTH = 1500;
-export const DRAWING_HEIGHT = 1000;
+const LANDMARKS = { church, hall, block, houses };
+/** Where the neighbouring houses begin. */
+const GAPS = { church: 160, hall: 380, block: 225, houses: 285 };
 
+const ON_THE_GROUND: Partial<Record<Part, (scene: Scene) => Standing[]>> = {
+  ...{ crowd, group, queue, police, watchers, musicians, readers },
+  ...{ banners, flags, stage, loudspeakers, cameras },
+  ...{ tram, lorry, tank, 'water-cannon': waterCannon },
+};
+const IN_THE_AIR: Partial<Record<Part, (scene: Scene) => Shapes>> = { rain, leaflets };
+
+/** The second view steps back from what is tall, and up to what is low. */
+function zoomOf({ building, variants, secondView }: Scene): number {
+  const tall =
+    building === 'church' ||
+    variants.some(variant => ['tower', 'dome', 'highrise', 'mast'].includes(variant));
+  if (tall) return secondView ? 0.88 : 1.02;
+  return secondView ? 1.26 : 1.08;
+}
+
+/** The seed places the buildings, so a place looks the same in every light. */
 export function drawScene(recipe: DrawingRecipe, seed: string): string {
-  const [sky, wall, ground] =
-    recipe.light === 'today'
-      ? ['#BFDDEE', '#7C97A8', '#C9D0CF']
-      : ['#E8A850', '#7A3B32', '#3A1F24'];
-  const top = 200 + seed.length * 6;
-  const x = recipe.secondView ? 700 : 750;
+  const scene = sceneOf(recipe, seed);
+  const zoom = zoomOf(scene);
+  const paint = paintOf(
+    scene,
+    scene.chance('stone').pick(scene.palette.landmarkWalls),
+    0,
+    'landmark',
+  );
+  const things = [
+    ...trees(scene),
+    ...lamps(scene),
+    ...(scene.light === 'today' ? group(scene, 7) : []),
+    ...scene.parts.flatMap(part => ON_THE_GROUND[part]?.(scene) ?? []),
+  ];
   return joined(
-    rect(0, 0, DRAWING_WIDTH, DRAWING_HEIGHT, sky),
-    disc(900, 300, 120, '#FFF1C9'),
-    rect(0, 480, DRAWING_WIDTH, 300, wall),
-    polygon([x - 90, 700, x - 90, top + 90, x, top - 80, x + 90, top + 90, x + 90, 700], wall),
-    rect(0, 700, DRAWING_WIDTH, 300, ground),
+    sky(scene),
+    skyline(scene),
+    neighbours(scene, GAPS[scene.building], zoom * 0.94),
+    placed(scene.centre, GROUND, zoom, LANDMARKS[scene.building](scene, paint)),
+    scene.has('dust') && dust(scene),
+    ground(scene),
+    scene.setting === 'street' && streetSides(scene),
+    scene.has('bunting') && bunting(),
+    things.sort((far, near) => far.depth - near.depth).map(thing => thing.shapes),
+    scene.parts.map(part => IN_THE_AIR[part]?.(scene)),
   );
 }

@@ -1,0 +1,157 @@
+import { disc, oval, placed, polygon, rect, shape, stroke, type Shapes } from '../svg';
+import type { Chance } from './chance';
+import { FLAME, LINEN, RED, mix, sheer } from './palette';
+import { figure, lookOf } from './person';
+import { MIDDLE, row, standing, times, type Scene, type Standing } from './scene';
+
+const BRANCHES =
+  'M0-110Q-10-170-62-226M0-140Q14-200 64-244M0-150V-310M-36-196Q-70-196-96-214M-48-212Q-50-256-66-284M36-214Q36-262 48-296M26-200Q70-190 98-212M0-236Q-12-272-30-300M0-262L20-312';
+
+function tree(scene: Scene, chance: Chance): Shapes {
+  const { ink, leaves, trim } = scene.palette;
+  const bark = mix(ink, scene.palette.haze, 0.15);
+  const leaf = chance.pick(leaves);
+  const crown = (fill: string, grow: number, shift: number): Shapes =>
+    (
+      [
+        [-62, -190, 56],
+        [62, -196, 58],
+        [0, -200, 66],
+        [-38, -262, 58],
+        [40, -268, 54],
+        [0, -304, 46],
+      ] as const
+    ).map(([x, y, radius]) => disc(x - shift, y - shift, radius * grow, fill));
+  return [
+    oval(14, 0, 84, 8, sheer(ink, 0.14)),
+    scene.has('winter')
+      ? [disc(0, -232, 112, sheer(leaf, 0.3)), stroke(BRANCHES, bark, 4.5)]
+      : [
+          crown(mix(leaf, ink, 0.25), 1, 0),
+          crown(leaf, 0.82, 9),
+          disc(-44, -278, 30, mix(leaf, trim, 0.25)),
+          disc(-76, -204, 22, mix(leaf, trim, 0.25)),
+          stroke('M0-110Q-8-160-40-196M0-130Q10-180 38-214', bark, 6),
+        ],
+    polygon([-9, 0, -4, -170, 4, -170, 9, 0], bark),
+  ];
+}
+
+export function trees(scene: Scene): Standing[] {
+  const chance = scene.chance('trees');
+  const planted = scene.light === 'today';
+  const spots: [number, number][] =
+    scene.setting === 'street'
+      ? planted
+        ? [[350, 52]]
+        : []
+      : [
+          [470, 10],
+          [690, 14],
+        ];
+  if (planted && scene.setting !== 'street')
+    spots.push([330, 8], [640, scene.setting === 'ring' ? 12 : 110]);
+  return spots.flatMap(([offset, depth]) =>
+    [-1, 1].map(side =>
+      standing(
+        scene.centre + side * (offset + chance.between(-25, 25)),
+        depth,
+        placed(0, 0, chance.between(0.95, 1.25), tree(scene, chance)),
+      ),
+    ),
+  );
+}
+
+export function lamps(scene: Scene): Standing[] {
+  const { ink } = scene.palette;
+  const lit = scene.light === 'dusk' || scene.light === 'night';
+  const bulb = (x: number, y: number): Shapes => [
+    lit && [disc(x, y, 54, sheer(FLAME, 0.16)), disc(x, y, 30, sheer(FLAME, 0.3))],
+    disc(x, y, 12, lit ? '#FFF3C0' : LINEN),
+    shape(`M${x - 15} ${y - 3}a15 13 0 0 1 30 0Z`, ink),
+  ];
+  const post = [polygon([-6, 0, -2.5, -60, -2, -300, 2, -300, 2.5, -60, 6, 0], ink)];
+  const lamp =
+    scene.setting === 'ring'
+      ? [
+          post,
+          stroke('M0-290V-370Q0-412-58-412M0-370Q0-412 58-412', ink, 4),
+          bulb(-62, -402),
+          bulb(62, -402),
+        ]
+      : [
+          post,
+          stroke('M0-280Q0-326-22-326T-40-304M0-280Q0-326 22-326T40-304', ink, 3.5),
+          bulb(-40, -290),
+          bulb(40, -290),
+        ];
+  const offset = scene.setting === 'street' ? 500 : 400;
+  return [-1, 1].map(side =>
+    standing(MIDDLE + side * offset + (scene.secondView ? -120 : 0), 96, lamp),
+  );
+}
+
+export function loudspeakers(scene: Scene): Standing[] {
+  const { ink } = scene.palette;
+  const horn = (side: number): Shapes => [
+    shape(`M0-246L${side * 20}-248L${side * 46}-264V-220L${side * 20}-236L0-238Z`, LINEN),
+    oval(side * 46, -242, 6, 22, ink),
+    times(3, wave =>
+      stroke(
+        `M${side * (60 + wave * 13)} ${-256 - wave * 8}q${side * (9 + wave * 4)} ${14 + wave * 8} 0 ${28 + wave * 16}`,
+        LINEN,
+        3,
+      ),
+    ),
+  ];
+  return [
+    standing(
+      MIDDLE + (scene.secondView ? 110 : -130),
+      166,
+      horn(-1),
+      horn(1),
+      rect(-3, -270, 6, 270, ink),
+    ),
+  ];
+}
+
+export function cameras(scene: Scene): Standing[] {
+  const { ink } = scene.palette;
+  return [
+    standing(
+      MIDDLE + 215,
+      150,
+      polygon([-58, -322, -420, 10, -120, 10], sheer(LINEN, 0.24)),
+      oval(-270, 10, 150, 14, sheer(LINEN, 0.4)),
+      rect(-3, -360, 6, 360, ink),
+      shape('M-8-378L10-354L-46-314L-68-334Z', ink),
+      shape('M-10-371L2-355L-42-324L-56-337Z', LINEN),
+      disc(-18, -352, 3.5, RED),
+    ),
+  ];
+}
+
+export function stage(scene: Scene): Standing[] {
+  const { palette } = scene;
+  const chance = scene.passingChance('stage');
+  return [
+    standing(
+      scene.centre,
+      20,
+      row(5, 62, (x, index) =>
+        placed(
+          x,
+          -62,
+          0.9,
+          figure(
+            lookOf(palette, chance, palette.ink, 0),
+            2,
+            index === 2 ? 'M-12-76L-16-48M12-76L28-98' : undefined,
+          ),
+        ),
+      ),
+      rect(-230, -96, 460, 96, palette.roof),
+      rect(-236, -100, 472, 10, LINEN),
+    ),
+  ];
+}
