@@ -1,0 +1,7 @@
+import { succeed } from '../core/result';
+import { estimateWalk, type RoutingService } from '../core/routing';
+
+/** Works on the device, so that no position leaves it. */
+export const routingService: RoutingService = {
+  walk: async points => succeed(estimateWalk(points)),
+};
