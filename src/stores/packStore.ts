@@ -4,14 +4,15 @@ import { attempt, type InstallFailure } from '../core/pack/failure';
 import { fetchManifest } from '../core/pack/fetchManifest';
 import { packFolder } from '../core/pack/folders';
 import { installPack } from '../core/pack/install';
-import { isSafePath, storedPath, webUrl } from '../core/pack/paths';
+import { webUrl } from '../core/pack/paths';
 import { openNewestPack, readTour, sweep } from '../core/pack/storedPacks';
 import { fail, succeed, type Result } from '../core/result';
 import type { Tour } from '../core/tour';
 import { readConnection } from '../services/network';
 import { manifestAddress } from '../services/pack/address';
 import { packDevice } from '../services/pack/device';
-import { fileUri, storageIsUsable } from '../services/pack/storage';
+import { packFileText, packFileUri, type FileUri } from '../services/pack/packFiles';
+import { storageIsUsable } from '../services/pack/storage';
 
 export type FirstInstall =
   | { phase: 'idle' | 'connecting' }
@@ -34,12 +35,6 @@ export async function openStoredPack(): Promise<void> {
   if (usePackStore.getState().tour) return;
   const tour = await openNewestPack(packDevice).catch(() => undefined);
   usePackStore.setState({ tour });
-}
-
-function sweepLeftovers(): Promise<unknown> {
-  return attempt(() =>
-    packDevice.locks.inTurn(() => sweep(packDevice, usePackStore.getState().tour)),
-  );
 }
 
 async function publishedManifest(): Promise<Result<Manifest, InstallFailure>> {
@@ -87,38 +82,25 @@ export async function installFirstPack(): Promise<void> {
 /** Sweeps leftovers, then looks for a published pack that is newer than all on the device. */
 export async function findUpdate(): Promise<Manifest | undefined> {
   const { tour } = usePackStore.getState();
-  await sweepLeftovers();
+  await attempt(() => packDevice.locks.inTurn(() => sweep(packDevice, tour)));
   const manifest = await publishedManifest();
   if (!tour || !manifest.ok || manifest.value.version <= tour.pack.version) return undefined;
   const waiting = await readTour(packDevice.storage, packFolder(manifest.value));
   return waiting ? undefined : manifest.value;
 }
 
-/** The update opens at the next launch. */
-export function installUpdate(manifest: Manifest): Promise<Result<void, InstallFailure>> {
-  return installPack(packDevice, manifest, { open: usePackStore.getState().tour });
+/** The update opens at the next launch. One that `signal` stops can be resumed. */
+export function installUpdate(
+  manifest: Manifest,
+  signal?: AbortSignal,
+): Promise<Result<void, InstallFailure>> {
+  return installPack(packDevice, manifest, { open: usePackStore.getState().tour, signal });
 }
-
-function locate(path: string): [folder: string, path: string] | undefined {
-  const { tour } = usePackStore.getState();
-  return tour && isSafePath(path) ? [packFolder(tour.pack), storedPath(path)] : undefined;
-}
-
-const uriByPath = new Map<string, ReturnType<typeof fileUri>>();
 
 /** A file's URI, null if the open pack lacks it, or a promise while a browser is still looking. */
-export function lookUpPackUri(path: string): ReturnType<typeof fileUri> {
-  const known = uriByPath.get(path);
-  if (known !== undefined) return known;
-  const place = locate(path);
-  if (!place) return null;
-  let uri = fileUri(...place);
-  if (uri !== null && typeof uri !== 'string') {
-    uri = uri.catch(() => null);
-    void uri.then(found => uriByPath.set(path, found));
-  }
-  uriByPath.set(path, uri);
-  return uri;
+export function lookUpPackUri(path: string): FileUri {
+  const { tour } = usePackStore.getState();
+  return tour ? packFileUri(tour, path) : null;
 }
 
 export async function packUri(path: string): Promise<string | null> {
@@ -127,8 +109,8 @@ export async function packUri(path: string): Promise<string | null> {
 
 /** Rejects if the open pack lacks the file. */
 export async function readPackText(path: string): Promise<string> {
-  const place = locate(path);
-  const text = place && (await packDevice.storage.readText(...place));
+  const { tour } = usePackStore.getState();
+  const text = tour && (await packFileText(tour, path));
   if (text === undefined) throw new Error(`The pack has no ${path}`);
   return text;
 }

@@ -65,13 +65,15 @@ interface InstallOptions {
   /** The pack that the app is showing. It is left alone. */
   open?: Tour;
   onProgress?: (receivedBytes: number) => void;
+  /** Breaks the download off, as a lost line would. */
+  signal?: AbortSignal;
 }
 
 /** Stores a published pack beside the open one. The next `openNewestPack` finds it. */
 export function installPack(
   device: PackDevice,
   manifest: Manifest,
-  { open, onProgress = () => undefined }: InstallOptions = {},
+  { open, signal, onProgress = () => undefined }: InstallOptions = {},
 ): Promise<Result<void, InstallFailure>> {
   const { storage, locks } = device;
   const install = async (): Promise<void> => {
@@ -81,6 +83,8 @@ export function installPack(
 
     const careful = noticingFullDisk(device);
     const zip = openZipDownload(careful, manifest, onProgress);
+    signal?.addEventListener('abort', zip.stop);
+    if (signal?.aborted) await zip.stop();
     try {
       const resuming = (await storage.folders()).includes(downloadFolder(manifest));
       await needSpace(device, manifest.sizeBytes * (resuming ? 1 : 2));
