@@ -58,7 +58,7 @@ export function dust(scene: Scene): Shapes {
     return times(13, index => {
       const x = (index - 6) * (48 + layer * 12) + chance.between(-14, 14);
       const radius = chance.between(52, 84) - layer * 10;
-      const y = GROUND - radius - (2 - layer) * chance.between(70, 125) * (1 - Math.abs(x) / 520);
+      const y = GROUND - radius - (2 - layer) * chance.between(40, 85) * (1 - Math.abs(x) / 520);
       return [
         rect(scene.centre + x - radius, y, 2 * radius, GROUND - y, colour),
         disc(scene.centre + x, y, radius, mix(colour, scene.palette.roof, 0.14)),

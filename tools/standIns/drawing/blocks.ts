@@ -1,4 +1,5 @@
-import { disc, oval, polygon, rect, shape, stroke, type Shapes } from '../svg';
+import { disc, oval, placed, polygon, rect, shape, stroke, type Shapes } from '../svg';
+import { houses } from './houses';
 import { archway, at, bothSides, box, cornice, hipRoof, wall, type Paint } from './masonry';
 import { RED, mix, sheer } from './palette';
 import { row, times, type Scene } from './scene';
@@ -78,23 +79,28 @@ const pavilion = (paint: Paint): Shapes => [
   [60, 150].map(height => box(58, height, height + 4, paint.roof)),
 ];
 
-const mast = (paint: Paint): Shapes => [
+const mast = (colour: string): Shapes => [
   stroke(
     'M-18 0L0-190L18 0M-15-30H15L-11-70H11L-7-110H7M-34-140H34M-22-162H22M0-190v-24',
-    paint.trim,
+    colour,
     3.5,
   ),
-  oval(24, -92, 9, 18, paint.trim),
+  oval(24, -92, 9, 18, colour),
   disc(0, -216, 6, RED),
 ];
 
-export function block({ variants }: Scene, paint: Paint): Shapes {
+export function block(scene: Scene, paint: Paint): Shapes {
+  const { variants, palette } = scene;
   if (variants.includes('highrise')) return highrise(paint);
   if (variants.includes('glass')) return concertHall(paint);
   if (variants.includes('metal')) return metalStore(paint);
-  if (variants.includes('pavilion')) return pavilion(paint);
+  if (variants.includes('pavilion')) {
+    const fresh = { ...paint, wall: mix(paint.wall, palette.trim, 0.55) };
+    return [placed(0, 0, 1.2, houses(scene, paint)), placed(110, 0, 0.56, pavilion(fresh))];
+  }
   return [
-    variants.includes('mast') && at(40, 400, mast(paint)),
+    variants.includes('mast') &&
+      at(40, 400, mast(scene.light === 'night' ? paint.trim : paint.roof)),
     slab(19, 6, paint),
     slab(5, 8, paint),
     box(40, 0, 50, paint.dark),

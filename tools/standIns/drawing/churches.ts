@@ -109,7 +109,7 @@ const westFront = (paint: Paint, domed: boolean): Shapes => [
     at(172, 60, framedWindow(14, 105, domed ? 'round' : 'pointed', paint)),
     domed
       ? at(
-          100,
+          96,
           0,
           wall(40, 0, 320, paint),
           cupola(34, 320, paint),

@@ -64,7 +64,7 @@ export function crowd(scene: Scene): Standing[] {
 
 /** Where things are held up: one in the middle third, the others beside it. */
 const spots = (chance: Chance): [number, number][] => [
-  [MIDDLE + chance.between(-70, 70), 200],
+  [MIDDLE + chance.between(-50, 50), 290],
   [chance.between(230, 400), 150],
   [chance.between(1100, 1270), 150],
   [chance.between(470, 540), 52],

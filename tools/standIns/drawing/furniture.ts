@@ -1,4 +1,4 @@
-import { disc, oval, placed, polygon, rect, shape, stroke, type Shapes } from '../svg';
+import { disc, mirrored, oval, placed, polygon, rect, shape, stroke, type Shapes } from '../svg';
 import type { Chance } from './chance';
 import { FLAME, LINEN, RED, mix, sheer } from './palette';
 import { figure, lookOf } from './person';
@@ -29,16 +29,17 @@ function tree(scene: Scene, chance: Chance): Shapes {
       : [
           crown(mix(leaf, ink, 0.25), 1, 0),
           crown(leaf, 0.82, 9),
-          disc(-44, -278, 30, mix(leaf, trim, 0.25)),
-          disc(-76, -204, 22, mix(leaf, trim, 0.25)),
+          times(14, () => {
+            const [x, y] = [chance.between(-80, 66), chance.between(-290, -180)].map(Math.round);
+            return stroke(`M${x} ${y}q7 9 15 0`, mix(leaf, trim, 0.35), 3);
+          }),
           stroke('M0-110Q-8-160-40-196M0-130Q10-180 38-214', bark, 6),
         ],
-    polygon([-9, 0, -4, -170, 4, -170, 9, 0], bark),
+    polygon([-9, 0, -4, -130, 0, -240, 4, -130, 9, 0], bark),
   ];
 }
 
 export function trees(scene: Scene): Standing[] {
-  const chance = scene.chance('trees');
   const planted = scene.light === 'today';
   const spots: [number, number][] =
     scene.setting === 'street'
@@ -52,13 +53,11 @@ export function trees(scene: Scene): Standing[] {
   if (planted && scene.setting !== 'street')
     spots.push([330, 8], [640, scene.setting === 'ring' ? 12 : 110]);
   return spots.flatMap(([offset, depth]) =>
-    [-1, 1].map(side =>
-      standing(
-        scene.centre + side * (offset + chance.between(-25, 25)),
-        depth,
-        placed(0, 0, chance.between(0.95, 1.25), tree(scene, chance)),
-      ),
-    ),
+    [-1, 1].map(side => {
+      const chance = scene.chance(`tree ${side * offset}`);
+      const x = scene.centre + side * (offset + chance.between(-25, 25));
+      return standing(x, depth, placed(0, 0, chance.between(0.95, 1.25), tree(scene, chance)));
+    }),
   );
 }
 
@@ -70,7 +69,10 @@ export function lamps(scene: Scene): Standing[] {
     disc(x, y, 12, lit ? '#FFF3C0' : LINEN),
     shape(`M${x - 15} ${y - 3}a15 13 0 0 1 30 0Z`, ink),
   ];
-  const post = [polygon([-6, 0, -2.5, -60, -2, -300, 2, -300, 2.5, -60, 6, 0], ink)];
+  const post = [
+    lit && oval(0, 0, 130, 15, sheer(FLAME, 0.3)),
+    polygon([-6, 0, -2.5, -60, -2, -300, 2, -300, 2.5, -60, 6, 0], ink),
+  ];
   const lamp =
     scene.setting === 'ring'
       ? [
@@ -93,25 +95,21 @@ export function lamps(scene: Scene): Standing[] {
 
 export function loudspeakers(scene: Scene): Standing[] {
   const { ink } = scene.palette;
-  const horn = (side: number): Shapes => [
-    shape(`M0-246L${side * 20}-248L${side * 46}-264V-220L${side * 20}-236L0-238Z`, LINEN),
-    oval(side * 46, -242, 6, 22, ink),
+  const horn = [
+    shape('M0-5L20-6L46-22V22L20 6L0 5Z', ink),
+    oval(46, 0, 7, 23, ink),
+    oval(47, 0, 4, 18, RED),
     times(3, wave =>
       stroke(
-        `M${side * (60 + wave * 13)} ${-256 - wave * 8}q${side * (9 + wave * 4)} ${14 + wave * 8} 0 ${28 + wave * 16}`,
+        `M${60 + wave * 13} ${-14 - wave * 8}q${9 + wave * 4} ${14 + wave * 8} 0 ${28 + wave * 16}`,
         LINEN,
-        3,
+        3.5,
       ),
     ),
   ];
+  const x = MIDDLE + (scene.secondView ? 175 : -175);
   return [
-    standing(
-      MIDDLE + (scene.secondView ? 110 : -130),
-      166,
-      horn(-1),
-      horn(1),
-      rect(-3, -270, 6, 270, ink),
-    ),
+    standing(x, 250, placed(0, -330, 1, horn, mirrored(horn)), rect(-2.5, -350, 5, 350, ink)),
   ];
 }
 
@@ -146,7 +144,12 @@ export function stage(scene: Scene): Standing[] {
           figure(
             lookOf(palette, chance, palette.ink, 0),
             2,
-            index === 2 ? 'M-12-76L-16-48M12-76L28-98' : undefined,
+            index === 2
+              ? [
+                  [-13, -62, -12, -48],
+                  [22, -82, 27, -98],
+                ]
+              : undefined,
           ),
         ),
       ),

@@ -81,6 +81,7 @@ export function ground(scene: Scene): Shapes {
       ? ringRoad(scene)
       : row(40, 110, offset => strip(scene, offset - 1.2, offset + 1.2, joint)),
     across(0, 5, joint),
+    strip(scene, -330, 330, sheer(LINEN, 0.1)),
     scene.has('river') && river(scene),
   ];
 }

@@ -100,12 +100,7 @@ const stationFront = (paint: Paint): Shapes => [
   hipRoof(235, 350, 84, 100, paint),
   wall(235, 0, 350, paint),
   row(5, 86, x => [
-    at(
-      x,
-      100,
-      framedWindow(27, 196, 'round', paint, paint.bright),
-      [40, 80, 160].map(bar => box(27, bar, bar + 2, paint.wall)),
-    ),
+    at(x, 100, framedWindow(27, 196, 'round', paint, paint.bright)),
     at(x, 0, portal(20, 56, 'flat', paint)),
   ]),
   row(6, 86, x =>

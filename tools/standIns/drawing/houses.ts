@@ -28,26 +28,47 @@ interface House {
 
 const halfOf = ({ bays }: House): number => (bays * BAY) / 2 + 10;
 
-/** Bare brick, boarded windows and open rafters. */
-function ruin(half: number, eaves: number, paint: Paint, chance: Chance): Shapes {
-  const somewhere = (shapes: Shapes): string =>
-    at(chance.between(32 - half, half - 32), chance.between(60, eaves - 40), shapes);
+/** Bare brick, cracks, boarded windows and open rafters. */
+function ruin(house: House, eaves: number, paint: Paint, chance: Chance): Shapes {
+  const half = halfOf(house);
+  const plank = mix(paint.trim, paint.wall, 0.3);
   return [
-    times(4, () =>
-      somewhere([
-        shape('M-28 0h14v-10h26v8h16v16h-10v12h-30v-9h-16Z', mix(paint.wall, paint.roof, 0.55)),
-        stroke('M-18 6h14M4 6h14M-6 16h16M-6-3h12', paint.trim, 2),
-      ]),
+    times(house.storeys - 1, storey =>
+      row(house.bays, BAY, x =>
+        at(
+          x,
+          (storey + 1) * STOREY + 22,
+          chance.pick<Shapes>([
+            '',
+            box(12, -3, 33, paint.roof),
+            [box(12, -3, 33, paint.roof), stroke('M-13-26L13-5M-13-7L13-24', plank, 4.5)],
+          ]),
+        ),
+      ),
     ),
-    times(2, () => somewhere(stroke('M-15-13L15 11M-15 9L15-11', paint.trim, 6))),
+    stroke(
+      `M${Math.round(chance.between(20 - half, half - 20))} ${-eaves}l-8 30l13 18l-11 34l9 16l-6 28`,
+      paint.roof,
+      3,
+    ),
     at(
       chance.between(-20, 20),
-      eaves + 6,
-      polygon([-34, 0, -22, -30, 6, -38, 30, -22, 36, 0], paint.wall),
-      stroke('M-20 0v-30M-6 0v-34M8 0v-36M22 0v-26M-30-14H32', paint.roof, 4),
+      eaves + 4,
+      polygon([-40, 0, -28, -34, 6, -43, 34, -26, 42, 0], paint.bright),
+      stroke('M-22 0v-36M-7 0v-40M8 0v-42M23 0v-33M-36-16H38', paint.roof, 4),
     ),
+    polygon([-half, 0, 14 - half, -16, 34 - half, -24, 50 - half, -10, 70 - half, 0], paint.roof),
   ];
 }
+
+const barePatches = (half: number, eaves: number, paint: Paint, chance: Chance): Shapes =>
+  times(4, () =>
+    at(
+      chance.between(32 - half, half - 32),
+      chance.between(70, eaves - 40),
+      shape('M-30 0h14v-16h28v10h18v22h-10v16h-32v-11h-18Z', mix(paint.wall, paint.trim, 0.55)),
+    ),
+  );
 
 function townHouse(house: House, paint: Paint, decay?: Chance): Shapes {
   const { bays, storeys, roof } = house;
@@ -65,18 +86,20 @@ function townHouse(house: House, paint: Paint, decay?: Chance): Shapes {
       cupola(24, eaves + 62, paint),
     ],
     wall(half, 0, eaves, paint),
+    decay && barePatches(half, eaves, paint, decay),
     times(storeys - 1, storey =>
       windowRow(bays, BAY, (storey + 1) * STOREY + 22, 29, 'flat', paint),
     ),
     row(bays, BAY, x => at(x, 0, archway(14, 44, bays % 2 ? 'round' : 'flat', paint.pane()))),
     [STOREY + 10, eaves].map(height => cornice(half - 4, height, paint)),
-    decay && ruin(half, eaves, paint, decay),
+    decay && ruin(house, eaves, paint, decay),
   ];
 }
 
 /** Three tall houses as the main motif. */
 export function houses(scene: Scene, paint: Paint): Shapes {
   const chance = scene.chance('main houses');
+  const decay = scene.has('decay') ? scene.chance('decay') : undefined;
   const sides = [-1, 1].map(side => {
     const house: House = {
       bays: 4,
@@ -84,14 +107,14 @@ export function houses(scene: Scene, paint: Paint): Shapes {
       roof: chance.pick(['steep', 'mansard', 'gable']),
     };
     const colour = mix(paint.wall, chance.pick(scene.palette.houseWalls), 0.6);
-    return at(side * 200, 0, townHouse(house, { ...paint, wall: colour }));
+    return at(side * 200, 0, townHouse(house, { ...paint, wall: colour }, decay));
   });
   const middle: House = {
     bays: 5,
     storeys: chance.pick([5, 6]),
     roof: scene.variants.includes('gable') ? 'gable' : 'turret',
   };
-  return [sides, townHouse(middle, paint)];
+  return [sides, townHouse(middle, paint, decay)];
 }
 
 /** The houses on both sides of the landmark, from `gap` outwards. */

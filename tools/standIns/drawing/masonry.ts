@@ -1,7 +1,7 @@
 // The parts of buildings. Each is centred on x = 0; heights count up from the ground.
 import { disc, mirrored, placed, polygon, rect, shape, stroke, type Shapes } from '../svg';
 import { mix, sheer } from './palette';
-import { row, type Scene } from './scene';
+import { row, times, type Scene } from './scene';
 
 export interface Paint {
   wall: string;
@@ -62,6 +62,15 @@ export function archway(half: number, height: number, arch: Arch, fill: string):
   return shape(`M${-half} 0V${rise - height}${top}V0Z`, fill);
 }
 
+const glazingBars = (half: number, height: number, colour: string): Shapes => {
+  const bars = Math.max(1, Math.round(height / 34));
+  const across = times(
+    bars,
+    bar => `M${-half} ${Math.round((-height * (bar + 1)) / (bars + 1))}H${half}`,
+  );
+  return stroke(`M0-1V${1 - height}${across.join('')}`, colour, 1.5);
+};
+
 export const framedWindow = (
   half: number,
   height: number,
@@ -70,11 +79,9 @@ export const framedWindow = (
   glass = paint.pane(),
 ): Shapes => [
   at(0, -3, archway(half + 3, height + 7, arch, paint.trim)),
-  archway(half, height, arch, glass),
-  half > 7 && [
-    box(1, 0, height, paint.wall),
-    box(half, height * 0.62, height * 0.62 + 2, paint.wall),
-  ],
+  archway(half, height, arch, paint.dark),
+  at(0, 1.5, archway(half - 1.5, height - 3, arch, glass)),
+  half > 7 && glazingBars(half, height, glass === paint.dark ? paint.wall : paint.dark),
 ];
 
 export const windowRow = (

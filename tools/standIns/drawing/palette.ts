@@ -23,21 +23,21 @@ export interface Palette {
 export const FLAME = '#FFD66B';
 export const LINEN = '#FFF4D9';
 export const RED = '#C93F2E';
-export const SKINS: Choices<string> = ['#E9B183', '#DC9C6E', '#F0C198'];
+export const SKINS: Choices<string> = ['#E59A7B', '#D18565', '#EBAA8C'];
 
 export const PALETTES: Record<Light, Palette> = {
   day: {
-    sky: { inner: '#FFF6D6', middle: '#F9DA8E', outer: ['#E9A94B', '#EBA060', '#DDAE55'] },
-    haze: '#EDBB72',
-    landmarkWalls: ['#D9853F', '#CF7443', '#D6964A'],
-    houseWalls: ['#B9663F', '#D29658', '#A9583C', '#C4804F'],
+    sky: { inner: '#FFEBB0', middle: '#F7C864', outer: ['#DB8A2E', '#E0803F', '#C9922F'] },
+    haze: '#E3A254',
+    landmarkWalls: ['#C8672F', '#B95835', '#C4762F'],
+    houseWalls: ['#9C4E33', '#B87540', '#8A4533', '#A9623A'],
     trim: '#FDE9BC',
-    roof: '#69322B',
+    roof: '#582826',
     glass: '#52272A',
     brightOdds: 7,
     brightGlass: '#FBDD98',
-    ground: { far: '#F6D594', near: '#D2914C' },
-    leaves: ['#A08A2E', '#857628', '#BA9B35'],
+    ground: { far: '#F8D384', near: '#C47A38' },
+    leaves: ['#94802A', '#7A6A26', '#AD8C2C'],
     coats: ['#7A3530', '#B04A30', '#4E2A33', '#96622F', '#5F5238', '#C9853C'],
     ink: '#331A20',
   },
@@ -59,7 +59,7 @@ export const PALETTES: Record<Light, Palette> = {
   night: {
     sky: { inner: '#D9893F', middle: '#8A4441', outer: ['#38203F', '#2E2444', '#44203A'] },
     haze: '#8A4640',
-    landmarkWalls: ['#E8AE52', '#E5A34F', '#EBB964'],
+    landmarkWalls: ['#DE9C42', '#DB9142', '#E0A64E'],
     houseWalls: ['#5C2F3C', '#6C373C', '#4F2A3D', '#77403C'],
     trim: '#FFE3A1',
     roof: '#35192B',
@@ -72,10 +72,10 @@ export const PALETTES: Record<Light, Palette> = {
     ink: '#1F111E',
   },
   today: {
-    sky: { inner: '#F1F9FB', middle: '#C2E1F0', outer: ['#6FB0DC', '#78B9D8', '#7BACDC'] },
-    haze: '#B5D3E3',
-    landmarkWalls: ['#E4DFD0', '#DEDDD6', '#E8DCC8'],
-    houseWalls: ['#C4D3D6', '#E0D3C4', '#AFC3CF', '#CFD8C6'],
+    sky: { inner: '#DFF1F8', middle: '#ADD6EC', outer: ['#5CA3D6', '#62ADD2', '#689FD6'] },
+    haze: '#9CC1D9',
+    landmarkWalls: ['#E6D9BD', '#DDD5C4', '#E8D3B8'],
+    houseWalls: ['#9FBCC6', '#D0B9A8', '#8FA9C0', '#AFC3A8'],
     trim: '#FFFFFF',
     roof: '#46657C',
     glass: '#3D6280',

@@ -1,7 +1,18 @@
-import { disc, oval, placed, rect, shape, stroke, turned, type Shapes } from '../svg';
+import {
+  disc,
+  joined,
+  mirrored,
+  oval,
+  placed,
+  rect,
+  shape,
+  stroke,
+  turned,
+  type Shapes,
+} from '../svg';
 import { candle } from './crowd';
 import { LINEN, RED, mix, sheer } from './palette';
-import { arm, back, figure, lookOf, type Look } from './person';
+import { arm, back, figure, lookOf, type Arms, type Look } from './person';
 import {
   DRAWING_WIDTH,
   MIDDLE,
@@ -14,7 +25,10 @@ import {
 
 export const UNIFORM = '#55583A';
 const WOOD = '#E39A3B';
-const HANDS_IN_FRONT = 'M-12-76L-16-60L-5-58M12-76L16-60L5-58';
+const holding = (x: number, y: number): Arms => [
+  [-15, -62, -x, y],
+  [15, -62, x, y],
+];
 
 /** Makes one look after another, paler with distance. */
 function looks(scene: Scene, concern: string): (depth: number) => Look {
@@ -29,25 +43,24 @@ export function group(scene: Scene, knots = 15): Standing[] {
   const lookAt = looks(scene, 'group');
   return times(knots, knot => {
     const x = ((knot + chance.between(0.2, 0.8)) * DRAWING_WIDTH) / knots;
-    const depth = ([24, 150, 60, 215, 100][knot % 5] ?? 0) * chance.between(0.8, 1.15);
+    const depth = ([24, 170, 60, 225, 100][knot % 5] ?? 0) * chance.between(0.8, 1.15);
     const inTheWay =
-      (scene.has('river') || scene.has('musicians') || scene.has('tank')) &&
+      (scene.has('river') || scene.has('musicians') || scene.has('tank') || scene.has('readers')) &&
       depth > 50 &&
       Math.abs(x - scene.centre) < 250 * scaleAt(depth);
-    return times(inTheWay ? 0 : chance.pick([1, 2, 2, 3]), member =>
-      standing(
-        x + member * 33 * scaleAt(depth),
-        depth + member * 3,
-        placed(
-          0,
-          0,
-          member === 2 ? chance.pick([0.66, 1]) : chance.between(0.92, 1.03),
-          scene.has('candles')
-            ? [figure(lookAt(depth), 1, HANDS_IN_FRONT), candle(0, -58)]
-            : figure(lookAt(depth), chance.between(0, 7)),
-        ),
-      ),
-    );
+    const stride = chance.pick([0, 7, 9]);
+    const facing = chance.pick([mirrored, joined]);
+    return times(inTheWay ? 0 : chance.pick([1, 2, 2, 3]), member => {
+      const size = member === 2 ? chance.pick([0.66, 1]) : chance.between(0.92, 1.03);
+      const person = scene.has('candles')
+        ? figure(lookAt(depth), 0, holding(2, -57), candle(0, -59))
+        : figure(lookAt(depth), stride);
+      return standing(
+        x + member * 34 * scaleAt(depth),
+        depth + member * 4,
+        placed(0, 0, size, facing(person)),
+      );
+    });
   }).flat();
 }
 
@@ -79,7 +92,7 @@ export function police(scene: Scene): Standing[] {
         shape('M-7-94L-10-100Q0-104 10-100L7-94Z', UNIFORM),
         oval(0, -94, 8, 1.7, ink),
       ];
-  const depth = scene.has('musicians') ? 56 : 104;
+  const depth = scene.has('musicians') ? 76 : 104;
   const pitch = 39 * scaleAt(depth);
   return times(Math.ceil(DRAWING_WIDTH / pitch) + 1, index =>
     standing(
@@ -95,9 +108,9 @@ export function police(scene: Scene): Standing[] {
 export function watchers(scene: Scene): Standing[] {
   const { ink, ground } = scene.palette;
   const look: Look = {
-    coat: mix(ink, ground.near, 0.12),
-    hair: ink,
-    skin: ground.near,
+    coat: mix(UNIFORM, LINEN, 0.42),
+    hair: mix(ink, ground.near, 0.45),
+    skin: ground.far,
     ink,
     rim: ground.far,
     style: 'hat',
@@ -134,21 +147,35 @@ export function musicians(scene: Scene): Standing[] {
     rect(-17, -72, 34, 22, RED, 3),
     stroke('M-8-71v20M-3-71v20M2-71v20M7-71v20', LINEN, 1.8),
   ];
-  const players: [string, Shapes][] = [
-    ['M-12-76L-18-60L-6-54M12-76L18-60L26-68', strings(-2, -52, 1, 62)],
-    ['M-12-76L-21-62M12-76L21-62', accordion],
+  const players: [Arms, Shapes][] = [
     [
-      'M-12-76L-14-62L6-68M12-76L20-68L28-78',
+      [
+        [-17, -62, -4, -54],
+        [17, -60, 26, -67],
+      ],
+      strings(-2, -52, 1, 62),
+    ],
+    [holding(19, -61), accordion],
+    [
+      [
+        [-13, -63, 4, -67],
+        [19, -67, 28, -79],
+      ],
       [strings(11, -79, 0.5, 88), stroke('M4-66L20-94', LINEN, 1)],
     ],
-    ['M-12-76L-12-56L8-44M12-76L24-70L19-84', strings(13, -24, 1.7, 6)],
+    [
+      [
+        [-11, -58, 9, -46],
+        [24, -70, 19, -84],
+      ],
+      strings(13, -24, 1.7, 6),
+    ],
   ];
   return players.map(([arms, instrument], index) =>
     standing(
-      MIDDLE - 170 + index * 108,
-      176 + (index % 2) * 14,
-      figure(lookAt(180), 4, arms),
-      instrument,
+      MIDDLE - 180 + index * 114,
+      222 + (index % 2) * 16,
+      figure(lookAt(220), 3, arms, instrument),
     ),
   );
 }
@@ -167,18 +194,18 @@ export function readers(scene: Scene): Standing[] {
     ),
   ];
   const spots = [
-    [-110, 235],
-    [130, 170],
-    [20, 70],
-    [-380, 130],
+    [-120, 330],
+    [135, 262],
+    [20, 90],
+    [-400, 150],
     [430, 215],
+    [260, 60],
   ] as const;
   return spots.map(([x, depth]) =>
     standing(
       MIDDLE + (scene.secondView ? -x : x),
       depth,
-      figure(lookAt(depth), 2, 'M-12-76L-24-62M12-76L24-62'),
-      paper,
+      figure(lookAt(depth), 2, holding(23, -63), paper),
     ),
   );
 }

@@ -21,7 +21,7 @@ export function sky(scene: Scene): Shapes {
   const side = chance.pick([-1, 1]);
   const outer = chance.pick(palette.sky.outer);
   const sunX = scene.centre + side * chance.between(130, 190) + (scene.secondView ? 50 : 0);
-  const sunY = light === 'dusk' ? chance.between(270, 330) : chance.between(150, 220);
+  const sunY = light === 'dusk' ? chance.between(230, 290) : chance.between(150, 220);
   // By night the glow rises from the street.
   const [glowX, glowY] = light === 'night' ? [scene.centre, GROUND - 120] : [sunX, sunY];
   const tone = (share: number): string =>
@@ -49,26 +49,27 @@ export function sky(scene: Scene): Shapes {
                 sheer(LINEN, 0.75),
               ),
             ),
-            placed(sunX, sunY - 30, 1, shape('M8-40a41 41 0 1 0 30 56a34 34 0 0 1-30-56Z', LINEN)),
+            placed(sunX, sunY - 55, 1, shape('M8-40a41 41 0 1 0 30 56a34 34 0 0 1-30-56Z', LINEN)),
           ]
         : [
             disc(sunX, sunY, light === 'dusk' ? 104 : 66, '#FFFCEE'),
             times(4, () =>
               placed(
                 birdsX + chance.between(-70, 70),
-                chance.between(110, 230),
+                chance.between(90, 180),
                 chance.between(0.7, 1.1),
                 stroke('M-13-4Q-6-8 0 1Q6-8 13-4', palette.roof, 2.6),
               ),
             ),
           ]),
-    times(scene.has('rain') ? 8 : 4, index =>
-      placed(
-        ((index % 4) + chance.between(0.2, 0.8)) * 390 - 30,
-        chance.between(90, 300),
-        chance.between(0.55, 1.05),
-        shape(CLOUD, cloud),
-      ),
+    (scene.has('rain') ? [-640, -420, -200, 0, 220, 430, 650] : [-540, -270 * side, 560]).map(
+      (x, index) =>
+        placed(
+          scene.centre + x + chance.between(-40, 40),
+          (index % 2 ? 250 : 110) + chance.between(0, 50),
+          chance.between(0.65, 1.05),
+          shape(CLOUD, cloud),
+        ),
     ),
   ];
 }

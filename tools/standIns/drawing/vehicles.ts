@@ -76,7 +76,7 @@ export function tank(scene: Scene): Standing[] {
   return [
     standing(
       MIDDLE + 30,
-      150,
+      205,
       oval(0, 0, 180, 9, sheer(ink, 0.25)),
       stroke('M-50-110L-196-122', UNIFORM, 9),
       rect(-6, -143, 36, 12, UNIFORM, 4),
