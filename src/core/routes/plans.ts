@@ -1,0 +1,30 @@
+import { inLanguage, type Language } from '../language';
+import type { Theme } from '../model/content';
+import type { RoutePlan, UserRoute } from '../model/routes';
+import { lookUp, type Stop, type Tour } from '../tour';
+import { MIN_STOPS } from './userRoutes';
+
+export function planOfTheme(theme: Theme, language: Language): RoutePlan {
+  const name = inLanguage(theme.name, language);
+  return { routeId: theme.id, kind: 'theme', name, windowIds: theme.routeWindowIds };
+}
+
+export function planOfUserRoute({ id, name, windowIds }: UserRoute): RoutePlan {
+  return { routeId: id, kind: 'user', name, windowIds };
+}
+
+export function isSameRoute(one: RoutePlan, other: RoutePlan): boolean {
+  return one.kind === other.kind && one.routeId === other.routeId;
+}
+
+export interface RouteStops {
+  stops: Stop[];
+  /** How many of the route's windows the pack lacks. */
+  removed: number;
+  valid: boolean;
+}
+
+export function stopsOfRoute(tour: Tour, windowIds: readonly string[]): RouteStops {
+  const stops = lookUp(tour.stopById, windowIds);
+  return { stops, removed: windowIds.length - stops.length, valid: stops.length >= MIN_STOPS };
+}

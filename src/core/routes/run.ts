@@ -1,0 +1,50 @@
+import type { RoutePlan, RouteRun } from '../model/routes';
+import { lookUp, type Stop, type Tour } from '../tour';
+
+export interface RunProgress {
+  /** Without those that the pack lacks. */
+  stops: Stop[];
+  /** The current stop's place among them, from 1. */
+  position: number;
+  /** Unset once the run is over. */
+  current?: Stop;
+  next?: Stop;
+}
+
+export function beginRun(plan: RoutePlan): RouteRun {
+  return { ...plan, index: 0, state: 'active' };
+}
+
+/** Where the pack lacks the window at `from`, the next that it has; past the end if none. */
+function firstInPack(run: RouteRun, tour: Tour, from: number): number {
+  const found = run.windowIds.findIndex((id, index) => index >= from && tour.stopById.has(id));
+  return found < 0 ? run.windowIds.length : found;
+}
+
+/**
+ * Takes in changes to the run's route. The current stop and those behind it stay;
+ * the route's other stops lie ahead, in its order. Without a route the run goes on as it is.
+ */
+export function followRoute(run: RouteRun, plan: RoutePlan | undefined, tour: Tour): RouteRun {
+  if (!plan) return run;
+  if (run.state === 'finished') return { ...run, name: plan.name };
+  const reached = run.windowIds.slice(0, firstInPack(run, tour, run.index) + 1);
+  const ahead = plan.windowIds.filter(id => !reached.includes(id));
+  return { ...run, name: plan.name, windowIds: [...reached, ...ahead] };
+}
+
+export function progressOf(run: RouteRun, tour: Tour): RunProgress {
+  const stops = lookUp(tour.stopById, run.windowIds);
+  const ahead =
+    run.state === 'finished' ? [] : lookUp(tour.stopById, run.windowIds.slice(run.index));
+  const position = Math.min(stops.length, stops.length - ahead.length + 1);
+  return { stops, position, current: ahead[0], next: ahead[1] };
+}
+
+/** Goes on from this stop. If the run has left it already, nothing changes. */
+export function leaveStop(run: RouteRun, windowId: string, tour: Tour): RouteRun {
+  const current = firstInPack(run, tour, run.index);
+  if (run.state !== 'active' || run.windowIds[current] !== windowId) return run;
+  const index = firstInPack(run, tour, current + 1);
+  return index < run.windowIds.length ? { ...run, index } : { ...run, state: 'finished' };
+}

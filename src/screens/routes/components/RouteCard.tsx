@@ -1,0 +1,72 @@
+import Play from 'lucide-react-native/icons/play';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Text } from '../../../components/ui/Text';
+import type { RoutePlan } from '../../../core/model/routes';
+import { stopsOfRoute } from '../../../core/routes/plans';
+import { MIN_STOPS } from '../../../core/routes/userRoutes';
+import { useTour } from '../../../shared/useTour';
+import { useWording } from '../../../shared/useWording';
+import { useStartRoute } from '../useStartRoute';
+import { FoldedStops } from './FoldedStops';
+import { RemovedNotice } from './RemovedNotice';
+import { RouteSummary } from './RouteSummary';
+
+interface Props {
+  plan: RoutePlan;
+  /** Stands before the name. */
+  sign?: ReactNode;
+  /** Buttons beside Start. */
+  children: ReactNode;
+}
+
+export function RouteCard({ plan, sign, children }: Props): ReactNode {
+  const { t } = useWording();
+  const { start, isUnderWay } = useStartRoute();
+  const { stops, removed, valid } = stopsOfRoute(useTour(), plan.windowIds);
+  // A theme route cannot be edited, so it is walked as the curator made it.
+  const startable = valid || plan.kind === 'theme';
+  const startLabel = t(isUnderWay(plan) ? 'routes.resume' : 'routes.start');
+
+  return (
+    <Card>
+      <View className="gap-1">
+        <View className="flex-row items-center gap-2">
+          {sign}
+          <Text variant="heading" aria-level={3} className="flex-1">
+            {plan.name}
+          </Text>
+        </View>
+        <RouteSummary stops={stops} />
+      </View>
+      <RemovedNotice count={removed} />
+      {!startable && (
+        <Banner isError icon={TriangleAlert} message={t('routes.invalid', { min: MIN_STOPS })} />
+      )}
+      {stops.length > 0 && (
+        <FoldedStops
+          stops={stops}
+          owner={plan.name}
+          showLabel={t('routes.showStops')}
+          hideLabel={t('routes.hideStops')}
+        />
+      )}
+      <View className="flex-row flex-wrap items-center gap-2">
+        {startable && (
+          <Button
+            className="grow"
+            icon={Play}
+            label={startLabel}
+            aria-label={`${startLabel}: ${plan.name}`}
+            onPress={() => start(plan)}
+          />
+        )}
+        {children}
+      </View>
+    </Card>
+  );
+}

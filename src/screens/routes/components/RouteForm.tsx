@@ -1,0 +1,128 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+import { Screen } from '../../../components/Screen';
+import { Chip } from '../../../components/ui/Chip';
+import { Text } from '../../../components/ui/Text';
+import { TextField } from '../../../components/ui/TextField';
+import type { RouteDraft } from '../../../core/model/routes';
+import { NAME_LIMIT } from '../../../core/routes/name';
+import { moveStop, toggleStop } from '../../../core/routes/userRoutes';
+import { metrics } from '../../../core/tokens';
+import { lookUp, type Stop } from '../../../core/tour';
+import { useTour } from '../../../shared/useTour';
+import { useWording } from '../../../shared/useWording';
+import { useRouteDraft } from '../useRouteDraft';
+import { OrderRow } from './OrderRow';
+import { RemovedNotice } from './RemovedNotice';
+import { SaveBar } from './SaveBar';
+import { WindowChecklist } from './WindowChecklist';
+
+const STEPS = ['choose', 'order'] as const;
+
+const COLUMN: ViewStyle = {
+  width: '100%',
+  maxWidth: metrics.measure,
+  alignSelf: 'center',
+  paddingHorizontal: metrics.gutter,
+  paddingBottom: metrics.gutter,
+};
+
+// The list expects a row's place within the content. A browser subtracts how far a positioned or
+// transformed scroller has scrolled, and rows would then drop in the wrong place.
+const SCROLLER = Platform.select<ViewStyle>({ web: { position: 'static', transform: 'none' } });
+
+interface Props {
+  title: string;
+  initial: RouteDraft;
+  removed: number;
+}
+
+export function RouteForm({ title, initial, removed }: Props): ReactNode {
+  const { t } = useWording();
+  const draft = useRouteDraft(initial);
+  const stops = lookUp(useTour().stopById, draft.windowIds);
+  const [step, setStep] = useState<(typeof STEPS)[number]>('choose');
+  const list = useRef<FlatList<Stop>>(null);
+
+  const save = (): void => {
+    // The name and its error may have scrolled out of sight.
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    void draft.save();
+  };
+
+  const header = (
+    <View className="gap-4 pb-2 pt-1">
+      <TextField
+        label={t('routes.editor.name')}
+        value={draft.name}
+        onChangeText={draft.setName}
+        returnKeyType="done"
+        error={draft.nameError && t(`routes.editor.${draft.nameError}`, { limit: NAME_LIMIT })}
+      />
+      <RemovedNotice count={removed} />
+      <View
+        role="radiogroup"
+        aria-label={t('routes.editor.steps')}
+        className="flex-row flex-wrap gap-2"
+      >
+        {STEPS.map(name => (
+          <Chip
+            key={name}
+            role="radio"
+            className="grow"
+            label={t(`routes.editor.${name}`)}
+            selected={name === step}
+            onPress={() => setStep(name)}
+          />
+        ))}
+      </View>
+      {step === 'order' && (
+        <Text variant="small" tone="ash">
+          {t(stops.length > 0 ? 'routes.editor.orderHint' : 'routes.editor.nothingToOrder')}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      ownScrolling
+      title={title}
+      footer={<SaveBar stops={stops} tooFewStops={draft.tooFewStops} onSave={save} />}
+    >
+      <DraggableFlatList
+        ref={list}
+        data={step === 'order' ? stops : []}
+        keyExtractor={stop => stop.window.id}
+        initialNumToRender={stops.length}
+        activationDistance={8}
+        keyboardShouldPersistTaps="handled"
+        containerStyle={{ flex: 1 }}
+        style={SCROLLER}
+        contentContainerStyle={COLUMN}
+        onDragEnd={({ data }) => draft.changeStops(() => data.map(stop => stop.window.id))}
+        renderItem={({ item, drag, isActive }) => (
+          <OrderRow
+            stop={item}
+            index={stops.indexOf(item)}
+            isLast={item === stops.at(-1)}
+            lifted={isActive}
+            onGrab={drag}
+            onMove={place => draft.changeStops(ids => moveStop(ids, item.window.id, place))}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          step === 'choose' ? (
+            <WindowChecklist
+              chosenIds={draft.windowIds}
+              onToggle={windowId => draft.changeStops(ids => toggleStop(ids, windowId))}
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}

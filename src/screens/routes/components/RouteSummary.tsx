@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Text } from '../../../components/ui/Text';
+import type { Stop } from '../../../core/tour';
+import { useWalk } from '../../../shared/useWalk';
+import { useWording } from '../../../shared/useWording';
+
+/** "3 stops · 1.2 km (estimate)" */
+export function RouteSummary({ stops }: { stops: Stop[] }): ReactNode {
+  const { t, distance } = useWording();
+  const walk = useWalk(stops.map(stop => stop.window));
+  const count = t('routes.stops', { count: stops.length });
+  const length = distance(walk.metres);
+  return (
+    <Text variant="small" tone="ash">
+      {stops.length > 1
+        ? `${count} · ${walk.estimated ? t('routes.estimate', { length }) : length}`
+        : count}
+    </Text>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { useWording } from '../../../shared/useWording';
+import { setRunState } from '../../../stores/runStore';
+import { markVisited } from '../../../stores/visitStore';
+import type { OpenRun } from '../useRun';
+import { useSingleTap } from '../useSingleTap';
+
+export function RunControls({ open, windowId }: { open: OpenRun; windowId: string }): ReactNode {
+  const { t } = useWording();
+  // After each of these, a button for another step lies under the same finger.
+  const { busy, once } = useSingleTap();
+  const resume = (): Promise<boolean> => setRunState('active');
+  const skip = (): Promise<boolean> => open.leave(windowId);
+  const next = async (): Promise<boolean> => (await markVisited(windowId, 'manual')) && skip();
+
+  if (open.run.state === 'paused') {
+    return <Button kind="main" label={t('routes.resume')} onPress={() => once(resume)} />;
+  }
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        className="grow"
+        label={t('routes.run.skip')}
+        disabled={busy}
+        onPress={() => once(skip)}
+      />
+      <Button
+        kind="main"
+        className="grow-[2]"
+        label={t('routes.run.next')}
+        disabled={busy}
+        onPress={() => once(next)}
+      />
+    </View>
+  );
+}

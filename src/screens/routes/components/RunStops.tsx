@@ -1,0 +1,86 @@
+import Navigation from 'lucide-react-native/icons/navigation';
+import Pause from 'lucide-react-native/icons/pause';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StopRow } from '../../../components/StopRow';
+import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Text } from '../../../components/ui/Text';
+import type { Stop } from '../../../core/tour';
+import { useAppNavigation } from '../../../shared/useAppNavigation';
+import { useArrival } from '../../../shared/useArrival';
+import { useDistanceTo } from '../../../shared/useDistanceTo';
+import { useLocationWatch } from '../../../shared/useLocationWatch';
+import { useWording } from '../../../shared/useWording';
+import type { OpenRun } from '../useRun';
+import { RemovedNotice } from './RemovedNotice';
+import { RunProgressBar } from './RunProgressBar';
+
+function ArrivalWatch({ stop }: { stop: Stop }): ReactNode {
+  useLocationWatch({ prompt: true });
+  useArrival(stop);
+  return null;
+}
+
+export function RunStops({ open, current }: { open: OpenRun; current: Stop }): ReactNode {
+  const navigation = useAppNavigation();
+  const { t, local } = useWording();
+  const distance = useDistanceTo(current.window);
+  const { run, stops, next } = open;
+  const active = run.state === 'active';
+  const windowId = current.window.id;
+
+  return (
+    <>
+      <RunProgressBar progress={open} />
+      {active ? (
+        <ArrivalWatch stop={current} />
+      ) : (
+        <Banner icon={Pause} message={t('routes.run.pausedBody')} />
+      )}
+      <RemovedNotice count={run.windowIds.length - stops.length} />
+      <Card highlighted>
+        <Text variant="label" tone="candle">
+          {t('routes.run.current')}
+        </Text>
+        <StopRow
+          withPicture
+          stop={current}
+          details={[
+            local(current.window.placeNow),
+            active && distance && t('routes.run.away', { distance }),
+          ]}
+          onPress={() => navigation.navigate('Window', { windowId })}
+        />
+        {active && (
+          <>
+            <Button
+              icon={Navigation}
+              label={t('routes.run.navigate')}
+              onPress={() => navigation.navigate('Navigate', { windowId })}
+            />
+            <Text variant="small" tone="ash">
+              {t('routes.run.hint')}
+            </Text>
+          </>
+        )}
+      </Card>
+      {next ? (
+        <View className="gap-1 px-4">
+          <Text variant="label" tone="ash">
+            {t('routes.run.following')}
+          </Text>
+          <StopRow
+            stop={next}
+            onPress={() => navigation.navigate('Window', { windowId: next.window.id })}
+          />
+        </View>
+      ) : (
+        <Text tone="ash" className="px-4">
+          {t('routes.run.last')}
+        </Text>
+      )}
+    </>
+  );
+}

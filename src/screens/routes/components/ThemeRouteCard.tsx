@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { ThemeDot } from '../../../components/ThemeTag';
+import { Button } from '../../../components/ui/Button';
+import type { Theme } from '../../../core/model/content';
+import { nameOfCopy } from '../../../core/routes/name';
+import { planOfTheme } from '../../../core/routes/plans';
+import { newId } from '../../../services/ids';
+import { useAppNavigation } from '../../../shared/useAppNavigation';
+import { useWording } from '../../../shared/useWording';
+import { saveRoute } from '../../../stores/routeStore';
+import { showToast } from '../../../stores/toastStore';
+import { useSingleTap } from '../useSingleTap';
+import { RouteCard } from './RouteCard';
+
+export function ThemeRouteCard({ theme }: { theme: Theme }): ReactNode {
+  const navigation = useAppNavigation();
+  const { t, language } = useWording();
+  const { once } = useSingleTap();
+  const plan = planOfTheme(theme, language);
+
+  const duplicate = async (): Promise<void> => {
+    const id = newId();
+    const name = nameOfCopy(plan.name, t('routes.copySuffix'));
+    if (!(await saveRoute({ id, name, windowIds: plan.windowIds }))) return;
+    showToast('routes.saved', { name });
+    navigation.navigate('RouteEditor', { routeId: id });
+  };
+
+  return (
+    <RouteCard plan={plan} sign={<ThemeDot theme={theme} />}>
+      <Button
+        className="grow"
+        label={t('routes.duplicate')}
+        aria-label={`${t('routes.duplicate')}: ${plan.name}`}
+        onPress={() => once(duplicate)}
+      />
+    </RouteCard>
+  );
+}

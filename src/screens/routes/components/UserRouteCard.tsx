@@ -1,0 +1,47 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/ui/Button';
+import { RoundButton } from '../../../components/ui/RoundButton';
+import type { UserRoute } from '../../../core/model/routes';
+import { planOfUserRoute } from '../../../core/routes/plans';
+import { useAppNavigation } from '../../../shared/useAppNavigation';
+import { useWording } from '../../../shared/useWording';
+import { ask } from '../../../stores/dialogStore';
+import { deleteRoute } from '../../../stores/routeStore';
+import { useSingleTap } from '../useSingleTap';
+import { RouteCard } from './RouteCard';
+
+export function UserRouteCard({ route }: { route: UserRoute }): ReactNode {
+  const navigation = useAppNavigation();
+  const { t } = useWording();
+  const { once } = useSingleTap();
+
+  const remove = async (): Promise<void> => {
+    const confirmed = await ask({
+      title: t('routes.deleteTitle', { name: route.name }),
+      message: t('routes.deleteBody'),
+      confirmLabel: t('routes.delete'),
+      cancelLabel: t('common.cancel'),
+      destructive: true,
+    });
+    if (confirmed) await deleteRoute(route.id);
+  };
+
+  return (
+    <RouteCard plan={planOfUserRoute(route)}>
+      <Button
+        className="grow"
+        icon={Pencil}
+        label={t('routes.edit')}
+        aria-label={`${t('routes.edit')}: ${route.name}`}
+        onPress={() => navigation.navigate('RouteEditor', { routeId: route.id })}
+      />
+      <RoundButton
+        icon={Trash}
+        label={`${t('routes.delete')}: ${route.name}`}
+        onPress={() => once(remove)}
+      />
+    </RouteCard>
+  );
+}
