@@ -31,3 +31,12 @@ export const length = (a: Vector): number => Math.sqrt(dot(a, a));
 
 /** Not a number for the zero vector. */
 export const unit = (a: Vector): Vector => scale(a, 1 / length(a));
+
+/** `a` turned right-handedly about `rotation`, by as many radians as that is long. */
+export function rotate(a: Vector, rotation: Vector): Vector {
+  const angle = length(rotation);
+  if (angle === 0) return a;
+  const axis = scale(rotation, 1 / angle);
+  const turned = add(scale(a, Math.cos(angle)), scale(cross(axis, a), Math.sin(angle)));
+  return add(turned, scale(axis, dot(axis, a) * (1 - Math.cos(angle))));
+}
