@@ -14,12 +14,15 @@ interface Props
   path: string;
   /** Without it, the picture is decoration. */
   label?: string;
+  /** No skeleton, for a picture that lies over something. */
+  seeThrough?: boolean;
 }
 
 /** A picture from the pack that fills its box: a skeleton while it loads, a sign if it cannot. */
 export function PackImage({
   path,
   label,
+  seeThrough,
   className = '',
   style,
   testID,
@@ -34,7 +37,7 @@ export function PackImage({
     <View
       testID={testID}
       style={style}
-      className={`items-center justify-center overflow-hidden bg-raised ${className}`}
+      className={`items-center justify-center overflow-hidden ${seeThrough ? '' : 'bg-raised'} ${className}`}
     >
       {missing && (
         <View accessible role="img" aria-label={t('common.pictureMissing')}>

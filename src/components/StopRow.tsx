@@ -10,10 +10,12 @@ import { Row, type RowProps } from './ui/Row';
 interface Props extends Omit<RowProps, 'title' | 'leading'> {
   stop: Stop;
   withPicture?: boolean;
+  /** What a screen reader says first. */
+  spokenPrefix?: string;
 }
 
 /** A window in a list: its badge, title, kind and date, then any further details. */
-export function StopRow({ stop, withPicture, details = [], ...props }: Props): ReactNode {
+export function StopRow({ stop, withPicture, spokenPrefix, details = [], ...props }: Props): ReactNode {
   const { t, local, kindAndDate } = useWording();
   const visited = useIsVisited(stop.window.id);
   const title = local(stop.window.title);
@@ -23,7 +25,7 @@ export function StopRow({ stop, withPicture, details = [], ...props }: Props): R
 
   return (
     <Row
-      aria-label={[number, title, ...lines, visited && t('common.visited')]
+      aria-label={[spokenPrefix, number, title, ...lines, visited && t('common.visited')]
         .filter(Boolean)
         .join(', ')}
       title={title}

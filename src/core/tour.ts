@@ -1,5 +1,6 @@
 import type { AudioTrack, Overlay, Source, Subject, Theme, TimeWindow } from './model/content';
 import type { ContentPack } from './model/manifest';
+import { layOutTimeline, type Timeline } from './timeline';
 
 /** A window with everything that it links to. */
 export interface Stop {
@@ -19,6 +20,7 @@ export interface Tour {
   sourceById: ReadonlyMap<string, Source>;
   themeById: ReadonlyMap<string, Theme>;
   trackById: ReadonlyMap<string, AudioTrack>;
+  timeline: Timeline;
 }
 
 const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> =>
@@ -51,9 +53,10 @@ export function indexTour(pack: ContentPack): Tour {
     sourceById: byId(pack.sources),
     themeById,
     trackById: byId(pack.tracks),
+    timeline: layOutTimeline(pack.subjects),
   };
 }
 
-export function sourcesAt(tour: Tour, windowIds: readonly string[]): Source[] {
-  return tour.pack.sources.filter(source => source.windowIds.some(id => windowIds.includes(id)));
+export function sourcesAt(tour: Tour, windowId: string): Source[] {
+  return tour.pack.sources.filter(source => source.windowIds.includes(windowId));
 }

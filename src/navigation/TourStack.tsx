@@ -19,6 +19,7 @@ import { SubjectScreen } from '../screens/subject/SubjectScreen';
 import { WindowScreen } from '../screens/window/WindowScreen';
 import { usePackUpdate } from '../shared/usePackUpdate';
 import { useWording } from '../shared/useWording';
+import { CompassKeeper } from './CompassKeeper';
 import { links } from './links';
 import { TourTabs } from './TourTabs';
 
@@ -50,6 +51,12 @@ export function TourStack(): ReactNode {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation }}
+        layout={({ state, children }) => (
+          <>
+            {children}
+            <CompassKeeper screen={state.routes[state.index]?.name} />
+          </>
+        )}
         screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
       >
         <Stack.Screen name="Tabs" component={TourTabs} />

@@ -12,6 +12,7 @@ const VARIANTS = {
   strong: 'font-strong text-base',
   small: 'font-body text-sm',
   smallStrong: 'font-strong text-sm',
+  fine: 'font-body text-xs',
   caption: 'font-caption text-xl',
 } as const;
 

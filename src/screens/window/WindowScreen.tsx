@@ -1,6 +1,51 @@
+import Footprints from 'lucide-react-native/icons/footprints';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import ScanEye from 'lucide-react-native/icons/scan-eye';
 import type { ReactNode } from 'react';
-import { Screen } from '../../components/Screen';
+import { View } from 'react-native';
+import { HeroPage } from '../../components/hero/HeroPage';
+import { NotFound } from '../../components/NotFound';
+import { MediaButtons } from '../../components/subject/MediaButtons';
+import { TimelineCard } from '../../components/subject/TimelineCard';
+import { Button } from '../../components/ui/Button';
+import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
+import { useTour } from '../../shared/useTour';
+import { useWording } from '../../shared/useWording';
+import { PlaceLine } from './components/PlaceLine';
+import { SubjectCard } from './components/SubjectCard';
+import { ThemesAndVisit } from './components/ThemesAndVisit';
+import { WhyCard } from './components/WhyCard';
 
-export function WindowScreen(): ReactNode {
-  return <Screen title="Window">{null}</Screen>;
+export function WindowScreen({ route }: ScreenProps<'Window'>): ReactNode {
+  const navigation = useAppNavigation();
+  const { t, local } = useWording();
+  const { windowId } = route.params;
+  const stop = useTour().stopById.get(windowId);
+  if (!stop) return <NotFound />;
+  const { window } = stop;
+
+  return (
+    <HeroPage
+      key={windowId}
+      overlay={stop.overlays[0]}
+      eyebrow={t('common.windowNumber', { number: window.number })}
+      title={local(window.title)}
+      subtitle={<PlaceLine window={window} />}
+      lead={<SubjectCard stop={stop} />}
+      actions={
+        <>
+          <Button icon={Footprints} label={t('place.navigate')} className="grow" onPress={() => navigation.navigate('Navigate', { windowId })} />
+          <Button kind="main" icon={ScanEye} label={t('place.arView')} className="grow-[2]" onPress={() => navigation.navigate('Ar', { windowId })} />
+        </>
+      }
+    >
+      <WhyCard stop={stop} />
+      <ThemesAndVisit stop={stop} />
+      <View className="flex-row flex-wrap gap-2">
+        <MediaButtons window={window} />
+        <Button icon={ListPlus} label={t('place.addToRoute')} className="grow" onPress={() => navigation.navigate('AddToRoute', { windowId })} />
+      </View>
+      <TimelineCard subject={stop.subject} />
+    </HeroPage>
+  );
 }

@@ -1,0 +1,81 @@
+import { useDeferredValue, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, interpolate, useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useViewport } from '../../shared/useViewport';
+import { useWording } from '../../shared/useWording';
+import { BackButton } from '../BackButton';
+import { Text } from '../ui/Text';
+import { Hero, type HeroProps } from './Hero';
+
+interface Props extends Omit<HeroProps, 'pictureHeight'> {
+  /** What the first frame shows under the title. */
+  lead: ReactNode;
+  /** Stays at the bottom. */
+  actions: ReactNode;
+  /** Fades in after the first frame. */
+  children: ReactNode;
+}
+
+const COLUMN = 'w-full max-w-measure self-center px-gutter';
+
+/** A page under a photograph, or beside it when the screen lies on its side. */
+export function HeroPage({ lead, actions, children, ...hero }: Props): ReactNode {
+  const { t } = useWording();
+  const { width, height, landscape } = useViewport();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const complete = useDeferredValue(true, false);
+  const pictureHeight = Math.min(width * 0.72, height * 0.38) + top;
+
+  const scrolled = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(event => scrolled.set(event.contentOffset.y));
+  const stickyStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrolled.get() + top, [pictureHeight - 130, pictureHeight - 80], [0, 1], 'clamp'),
+  }));
+
+  return (
+    <View className="flex-1 flex-row bg-night">
+      <View className="absolute z-20" style={{ top: top + 12, left: left + 12 }}>
+        <BackButton />
+      </View>
+      {landscape && (
+        <View className="w-[44%] justify-center pb-3" style={{ paddingLeft: left, marginBottom: bottom }}>
+          <Hero {...hero} />
+        </View>
+      )}
+      <View className="flex-1" style={{ paddingRight: right, paddingBottom: bottom }}>
+        <Animated.ScrollView onScroll={onScroll} scrollEventThrottle={16}>
+          {!landscape && <Hero {...hero} pictureHeight={pictureHeight} />}
+          <View className={`gap-4 pb-6 ${COLUMN}`} style={{ paddingTop: landscape ? top + 16 : 16 }}>
+            {lead}
+            {complete && (
+              <Animated.View entering={FadeIn.duration(200)} style={styles.cards}>
+                {children}
+                <Text variant="fine" tone="ash">
+                  {t('place.pictureCredit', { credit: hero.overlay.credit })}
+                </Text>
+              </Animated.View>
+            )}
+          </View>
+        </Animated.ScrollView>
+        <View className="border-t border-hairline">
+          <View className={`flex-row flex-wrap gap-2 py-2.5 ${COLUMN}`}>{actions}</View>
+        </View>
+      </View>
+      {complete && !landscape && (
+        <Animated.View aria-hidden style={[styles.sticky, stickyStyle]}>
+          <View className="justify-center border-b border-hairline bg-card px-16" style={{ height: top + 68, paddingTop: top }}>
+            <Text variant="strong" numberOfLines={1} className="text-center">
+              {hero.title}
+            </Text>
+          </View>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: 16 },
+  sticky: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,23 @@
+import { useDeferredValue, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useOverlay } from '../useOverlay';
+import { CameraFeed } from './CameraFeed';
+import { LiveControls } from './LiveControls';
+import type { ModeProps } from './modeProps';
+import { OverlayPhoto } from './OverlayPhoto';
+
+export function LiveView(props: ModeProps): ReactNode {
+  const { photos, camera } = props;
+  const control = useOverlay(photos.overlay, useSafeAreaFrame());
+  // The photograph gets the first frame to itself.
+  const withControls = useDeferredValue(true, false);
+
+  return (
+    <View className="flex-1">
+      {camera.running && <CameraFeed onFailure={camera.reportFailure} />}
+      <OverlayPhoto photos={photos} control={control} />
+      {withControls && <LiveControls {...props} control={control} />}
+    </View>
+  );
+}

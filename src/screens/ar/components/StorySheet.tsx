@@ -1,0 +1,58 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Passage } from '../../../components/subject/Passage';
+import { SubjectHeading } from '../../../components/subject/SubjectHeading';
+import { RoundButton } from '../../../components/ui/RoundButton';
+import { sheetLook } from '../../../components/ui/sheetLook';
+import { metrics } from '../../../core/tokens';
+import type { Stop } from '../../../core/tour';
+import { useViewport } from '../../../shared/useViewport';
+import { useWording } from '../../../shared/useWording';
+
+const SNAP_POINTS = ['62%', '92%'];
+
+export function StorySheet({ stop, onClose }: { stop: Stop; onClose: () => void }): ReactNode {
+  const { t } = useWording();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { width } = useViewport();
+  const { subject, window } = stop;
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheet
+      {...sheetLook}
+      accessible={false}
+      snapPoints={SNAP_POINTS}
+      topInset={top}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      onClose={onClose}
+      containerStyle={{ marginHorizontal: Math.max(left, right, (width - metrics.measure) / 2) }}
+    >
+      <BottomSheetScrollView>
+        <View role="dialog" aria-label={t('ar.story')} className="gap-5 px-gutter" style={{ paddingBottom: bottom + 24 }}>
+          <View className="flex-row gap-3">
+            <View className="flex-1">
+              <SubjectHeading subject={subject} />
+            </View>
+            <RoundButton icon={X} label={t('common.close')} onPress={onClose} />
+          </View>
+          <Passage heading={t(`place.story.${subject.kind}`)} text={subject.story} />
+          <Passage heading={t('place.whyHere')} text={window.whyHere} />
+          <Passage heading={t('place.significance')} text={subject.significance} />
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}

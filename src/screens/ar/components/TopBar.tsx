@@ -1,0 +1,44 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { BackButton } from '../../../components/BackButton';
+import { Icon } from '../../../components/ui/Icon';
+import { RoundButton } from '../../../components/ui/RoundButton';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
+import { palette } from '../../../core/tokens';
+import { useWording } from '../../../shared/useWording';
+import type { ModeProps } from './modeProps';
+
+export function TopBar({ stop, camera, onStory }: ModeProps): ReactNode {
+  const { t, local, kindAndDate } = useWording();
+  const title = local(stop.window.title);
+
+  return (
+    <View pointerEvents="box-none" className="flex-row items-center justify-between gap-2">
+      <BackButton />
+      <Tappable
+        aria-label={`${t('ar.openStory')}: ${title}, ${kindAndDate(stop.subject)}`}
+        onPress={onStory}
+        className="min-h-touch shrink flex-row items-center gap-2.5 rounded-[24px] border border-hairline bg-veil py-1 pl-3.5 pr-4"
+      >
+        <Icon icon={BookOpen} size={18} colour={palette.candle} />
+        <View className="shrink">
+          <Text variant="smallStrong" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="fine" tone="candle" numberOfLines={1}>
+            {kindAndDate(stop.subject)}
+          </Text>
+        </View>
+      </Tappable>
+      <RoundButton
+        icon={Columns2}
+        label={t('ar.compare')}
+        on={camera.comparing}
+        onPress={camera.comparing ? camera.showCamera : camera.showComparison}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import type { Stop } from '../../../core/tour';
+import type { CameraChoice } from '../useCameraChoice';
+import type { PhotoChoice } from '../usePhotoChoice';
+
+/** What the live view and compare mode both work with. */
+export interface ModeProps {
+  stop: Stop;
+  photos: PhotoChoice;
+  camera: CameraChoice;
+  onStory: () => void;
+}
