@@ -151,3 +151,11 @@ test('a newer format is refused without downloading the media', async () => {
   expect((await firstRun()).state().install.failure.cause).toBe('needsNewerApp');
   expect(server.host.zipRequests()).toHaveLength(2);
 });
+
+test('a write that a full disk cuts short is noticed, even if nothing follows it', async () => {
+  const { storage } = require('../../src/services/pack/storage');
+  files.setFreeBytes(50);
+  await expect(storage.write('pack-1', 'a.jpg', noise('a', 99))).rejects.toThrow(
+    /cut short|No space/,
+  );
+});

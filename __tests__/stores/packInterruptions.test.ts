@@ -54,6 +54,20 @@ describe('a broken download', () => {
   });
 });
 
+test('a piece that fails ahead of its turn is asked for again', async () => {
+  let slow;
+  let dropped;
+  server.host.publish(large);
+  server.host.intercept = ({ first }, response, reply) => {
+    if (first === PIECE) return (slow = reply);
+    if (first === 2 * PIECE && !dropped) return (dropped = response.destroy());
+  };
+  const installing = firstRun();
+  await until(() => slow && dropped && files.list().some(path => path.endsWith('/3')));
+  slow.head().end(slow.body);
+  await expectWholePack(await installing, large);
+});
+
 describe('the 30 s deadline', () => {
   beforeEach(() => {
     server.host.publish(smallPack({ pictureBytes: 200_000 }));

@@ -1,4 +1,5 @@
 import { basename, dirname } from 'node:path/posix';
+import { onAndroid } from '../localHttp';
 import { files, makeFolders, pathOf, uriOf } from './disk';
 
 const exists = (path: string) => files.contents.has(path) || files.folders.has(path);
@@ -69,7 +70,11 @@ export function nativePaths(disk) {
       disk.write(this.path, new Uint8Array(0));
     }
     write(content, { append = false } = {}) {
-      const bytes = typeof content === 'string' ? Buffer.from(content) : content;
+      let bytes = typeof content === 'string' ? Buffer.from(content) : content;
+      // Android makes one call to the channel, which may take only a part.
+      if (onAndroid() && bytes === content && files.freeBytes() > 0) {
+        bytes = bytes.subarray(0, files.freeBytes() + (append ? 0 : this.size));
+      }
       disk.write(this.path, bytes, append ? this.size : undefined);
     }
     bytesSync = () => new Uint8Array(files.contents.get(this.existing()));

@@ -28,6 +28,7 @@ export function openZipDownload(
   const controller = new AbortController();
   const inMemory = new Map<number, Promise<Bytes>>();
   const running = new Set<Promise<unknown>>();
+  const failed = new Set<number>();
   const receivedByPiece = new Map<number, number>();
   let receivedBytes = 0;
   let ahead = 0;
@@ -60,8 +61,9 @@ export function openZipDownload(
     const known = inMemory.get(index);
     if (known) return known;
     const piece = load(index);
-    // A piece that fails ahead of its turn is reported when it is read.
-    const ended: Promise<unknown> = piece.catch(() => undefined).then(() => running.delete(ended));
+    const ended: Promise<unknown> = piece
+      .catch(() => failed.add(index))
+      .then(() => running.delete(ended));
     running.add(ended);
     inMemory.set(index, piece);
     return piece;
@@ -71,6 +73,8 @@ export function openZipDownload(
     for (const other of inMemory.keys()) {
       if (other < index || other > index + ahead) inMemory.delete(other);
     }
+    // On a slow line, a piece asked for early can run out of time while it waits behind the others.
+    if (failed.delete(index)) inMemory.delete(index);
     const piece = start(index);
     for (let next = index + 1; next <= index + ahead && pieceLength(manifest, next) > 0; next++) {
       void start(next);

@@ -3,7 +3,7 @@ import { bothLanguages } from './bothLanguages';
 export const install = bothLanguages({
   en: {
     eyebrow: 'The peaceful revolution of 1989',
-    promise: 'Stand where it happened, and see the photographs of then in the street of today.',
+    promise: 'Stand where it happened, and see 1989 appear in today’s streets.',
     connecting: 'Looking for the tour …',
     downloading: 'Downloading the tour',
     checking: 'Checking the tour …',
@@ -79,7 +79,7 @@ export const install = bothLanguages({
   },
   de: {
     eyebrow: 'Die Friedliche Revolution 1989',
-    promise: 'Steh dort, wo es geschah, und sieh die Fotos von damals in der Straße von heute.',
+    promise: 'Steh dort, wo es geschah, und sieh 1989 in den Straßen von heute.',
     connecting: 'Tour wird gesucht …',
     downloading: 'Tour wird geladen',
     checking: 'Tour wird geprüft …',

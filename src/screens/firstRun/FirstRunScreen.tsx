@@ -26,12 +26,14 @@ export function FirstRunScreen(): ReactNode {
       <ScrollView contentContainerClassName="grow">
         <View className={`grow ${landscape ? 'flex-row' : ''}`}>
           <View className={landscape ? 'flex-1' : 'grow'}>
-            <View className="items-end px-gutter py-3">
+            <View className={`px-gutter py-3 ${landscape ? 'items-start' : 'items-end'}`}>
               <LanguageSwitch />
             </View>
             <CandleStreet />
           </View>
-          <View className={`items-center justify-center ${landscape ? 'flex-1 py-4' : 'pb-6'}`}>
+          <View
+            className={`items-center justify-center ${landscape ? 'flex-1 py-4' : 'pb-6 pt-3'}`}
+          >
             <View className="w-full max-w-[520px] gap-2 px-gutter">
               <Text variant="label" tone="candle">
                 {t('install.eyebrow')}
@@ -39,9 +41,11 @@ export function FirstRunScreen(): ReactNode {
               <Text variant="title" aria-level={1}>
                 {t('common.appName')}
               </Text>
-              <Text variant="caption" tone="ash" className="mb-3">
-                {t('install.promise')}
-              </Text>
+              {install.phase !== 'failed' && (
+                <Text variant="caption" tone="ash" className="mb-3">
+                  {t('install.promise')}
+                </Text>
+              )}
               {install.phase === 'failed' ? (
                 <InstallError failure={install.failure} />
               ) : (

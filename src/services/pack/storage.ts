@@ -24,6 +24,8 @@ export const storage: PackStorage = {
     const file = fileAt(folder, path);
     file.create({ intermediates: true, overwrite: true });
     file.write(content);
+    // When the disk fills up, Android writes the bytes that fit and reports nothing.
+    if (file.size < content.length) throw new Error(`${path} was cut short`);
   },
   async remove(folder) {
     const directory = new Directory(Paths.document, ROOT, folder);
