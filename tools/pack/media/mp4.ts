@@ -21,11 +21,15 @@ export interface Mp4 {
   brand: string;
   tracks: Mp4Track[];
   seconds: number;
-  /** Boxes that hold, or once held, positions, device names and comments. */
+  /** Boxes that may hold positions, device names and comments. */
   metadata: Box[];
 }
 
-const METADATA = ['udta', 'meta', 'uuid', 'XMP_', 'free', 'skip'];
+// What a player needs of a file, its movie and its tracks. Makers keep inventing other boxes.
+const FOR_PLAYING =
+  'ftyp mdat moov moof mfra sidx mvhd mvex iods trak tkhd edts tref mdia mdhd hdlr elng minf'.split(
+    ' ',
+  );
 const VISUAL_ENTRY_BYTES = 78;
 const ZEROS = Buffer.alloc(1 << 16);
 
@@ -80,7 +84,9 @@ function parseMp4(descriptor: number): Mp4 {
       ? Number(header.readBigUInt64BE(24)) / header.readUInt32BE(20)
       : header.readUInt32BE(16) / header.readUInt32BE(12);
   const holders = [file, movie, ...tracks, ...tracks.map(track => descend(track, 'mdia'))];
-  const metadata = holders.flatMap(box => boxesIn(box)).filter(box => METADATA.includes(box.type));
+  const metadata = holders
+    .flatMap(box => boxesIn(box))
+    .filter(box => !FOR_PLAYING.includes(box.type));
   return { brand: name(8), tracks: tracks.map(readTrack), seconds, metadata };
 }
 

@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import sharp, { type Metadata, type Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { fail, succeed } from '../../../src/core/result';
 import { causeOf } from '../problems';
 import type { Asset, MediaCache, Prepared } from './cache';
+import { previewPages } from './tiff';
 
 const FORMATS = ['jpeg', 'png', 'tiff', 'webp'];
 const PICTURE = { longestSide: 2048, quality: 82 };
@@ -33,11 +34,6 @@ const toJpeg = (picture: Sharp, { longestSide, quality }: typeof PICTURE): Promi
     .jpeg({ quality })
     .toBuffer();
 
-/** Scanners add a small copy of a scan as a further page. */
-const isPreviewOf = (scan: Metadata, page: Metadata): boolean =>
-  page.width * 4 <= scan.width &&
-  Math.abs(page.width / page.height - scan.width / scan.height) < 0.02;
-
 async function withThumbnail(cache: MediaCache, files: Asset[], first: Buffer): Prepared {
   const { width, height } = await sharp(first).metadata();
   const thumb = await cache.storeBytes('.jpg', await toJpeg(sharp(first), THUMBNAIL));
@@ -51,9 +47,9 @@ export async function preparePicture(cache: MediaCache, file: string): Prepared 
     if (!FORMATS.includes(scan.format)) return fail('is not a JPEG, PNG or TIFF picture');
     const pageCount = scan.format === 'tiff' ? (scan.pages ?? 1) : 1;
     if (pageCount > MOST_PAGES) return fail(`has more than ${MOST_PAGES} pages`);
+    const previews = pageCount > 1 ? await previewPages(file, pageCount) : new Set();
     for (let page = 0; page < pageCount; page += 1) {
-      if (page > 0 && isPreviewOf(scan, await open(file, page).metadata())) continue;
-      pages.push(await toJpeg(open(file, page), PICTURE));
+      if (!previews.has(page)) pages.push(await toJpeg(open(file, page), PICTURE));
     }
   } catch (error) {
     return fail(`cannot be read as a JPEG, PNG or TIFF picture (${causeOf(error)})`);

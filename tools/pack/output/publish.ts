@@ -69,12 +69,13 @@ export async function publish(
   const checksum = sha256(
     checksumListing(new Map(entries.map(([name, { hash }]) => [name, hash]))),
   );
+  const films = [...files.films.keys()];
 
   async function writePack(version: number): Promise<Manifest> {
     const zip = await writeAtomically(out, async temporary => {
       await writeZip(temporary, new Map(entries.map(([name, file]) => [name, cache.pathOf(file)])));
       const name = await zipName(version, temporary);
-      await recordRelease(out, { time: now, zip: name, films: [...files.films.keys()] });
+      await recordRelease(out, { time: now, zip: name, films });
       return { name, bytes: statSync(temporary).size };
     });
     const publishedAt = new Date(now).toISOString();
@@ -90,7 +91,7 @@ export async function publish(
   await copyFilms(out, files, cache);
   if (!unchanged) await writeJson(manifestPath(out), manifest);
 
-  await removeOldReleases(out, manifest.url, now);
+  await removeOldReleases(out, { time: now, zip: manifest.url, films });
   for (const folder of [out, path.join(out, FILM_FOLDER), cache.folder]) {
     await removeAbandonedFiles(folder);
   }

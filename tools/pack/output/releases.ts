@@ -17,6 +17,8 @@ const releaseSchema = z.object({
 });
 type Release = z.infer<typeof releaseSchema>;
 
+const filesOf = ({ zip, films }: Release): string[] => [zip, ...films];
+
 /** Newest first. */
 async function readLedger(out: string): Promise<Release[]> {
   return z.array(releaseSchema).safeParse(await readJson(path.join(out, LEDGER))).data ?? [];
@@ -28,21 +30,18 @@ export async function recordRelease(out: string, release: Release): Promise<void
 }
 
 /** Removes the zips and films of old releases, and never a file that the ledger does not list. */
-export async function removeOldReleases(
-  out: string,
-  currentZip: string,
-  now: number,
-): Promise<void> {
+export async function removeOldReleases(out: string, current: Release): Promise<void> {
   const releases = await readLedger(out);
-  const oldestWhole = releases.findIndex(({ zip }) => zip === currentZip) + WHOLE_RELEASES - 1;
+  const oldestWhole = releases.findIndex(({ zip }) => zip === current.zip) + WHOLE_RELEASES - 1;
   const kept = releases.filter((_, age) => {
-    const replacedAt = releases[age - 1]?.time ?? now;
-    return age <= oldestWhole || now - replacedAt < FILM_GRACE_MS;
+    const replacedAt = releases[age - 1]?.time ?? current.time;
+    return age <= oldestWhole || current.time - replacedAt < FILM_GRACE_MS;
   });
-  const needed = new Set(
-    kept.flatMap(({ zip, films }, age) => (age <= oldestWhole ? [zip, ...films] : films)),
-  );
-  for (const file of new Set(releases.flatMap(({ zip, films }) => [zip, ...films]))) {
+  const needed = new Set([
+    ...filesOf(current),
+    ...kept.flatMap((release, age) => (age <= oldestWhole ? filesOf(release) : release.films)),
+  ]);
+  for (const file of new Set(releases.flatMap(filesOf))) {
     if (!needed.has(file)) await rm(path.join(out, file), { force: true });
   }
   if (kept.length < releases.length) await writeJson(path.join(out, LEDGER), kept);

@@ -37,7 +37,6 @@ function parseRows(text: string, delimiter: string, to?: number): SheetRow[] {
     to,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
-    relax_quotes: true,
     trim: true,
     // The search for the header also tries wrong delimiters, which must not end it.
     skip_records_with_error: to !== undefined,
@@ -75,7 +74,7 @@ export function readSheet(
     return succeed({ header, rows: rows.filter(({ cells }) => cells.some(Boolean)) });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const message = 'a quotation mark is not closed, or text follows the closing one';
+    const message = 'has a stray or unclosed quotation mark: inside a quoted cell, write it twice';
     return fail({ row: Number(error.records) + 1, message });
   }
 }

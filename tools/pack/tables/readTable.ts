@@ -7,7 +7,8 @@ import { columnKey, readSheet, type SheetRow } from './csv';
 import { Row } from './row';
 
 // What umlauts turn into when a file is opened or saved with the wrong character set.
-const DAMAGED_TEXT = /[\ufffdŸ\0-\x08\x80-\x9f]|Ã[¤¶¼„–œ©]|â€|Â[°©§]/;
+const DAMAGED_TEXT = /[\ufffdŸ\0-\x08\x0e-\x1f\x80-\x9f]|Ã[¤¶¼„–œ©]|â€|Â[°©§]/;
+const NOTES = /^(#|note|notiz|remark|comment|kommentar|bemerkung|anmerkung)/i;
 const SPREADSHEET_ERROR = /^#(NAME\?|(REF|BEZUG|VALUE|WERT|DIV\/0)!|N\/A|NV|#+)$/;
 
 /** The column that each cell of the header names, if any. */
@@ -20,7 +21,7 @@ function matchColumns(table: TableName, header: SheetRow, findings: Findings) {
     const column = matched[index];
     const place = { file: fileOf(table), row: header.number, column: name };
     if (column && matched.indexOf(column) === index) return column;
-    if (name === '' || name.startsWith('#')) return undefined;
+    if (name === '' || NOTES.test(name)) return undefined;
     if (column) {
       findings.problems.push({ ...place, message: 'the header has this column twice' });
     } else if (absent.length > 0) {
@@ -61,9 +62,7 @@ export function readTable(folder: Folder, table: TableName, findings: Findings):
   }
   const tooLarge = fileLimitProblem(statSync(found.value).size);
   if (tooLarge) return refuse({ message: tooLarge });
-  const bytes = readFileSync(found.value);
-  if (optional && /^[\s,;]*$/.test(bytes.toString())) return [];
-  const sheet = readSheet(bytes, COLUMNS[table]);
+  const sheet = readSheet(readFileSync(found.value), COLUMNS[table]);
   if (!sheet.ok) return refuse(sheet.error);
   const { header, rows } = sheet.value;
   const columns = matchColumns(table, header, findings);

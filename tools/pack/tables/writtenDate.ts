@@ -55,7 +55,7 @@ function readPoint(text: string): Result<Point, Fault> {
 
   // A spreadsheet shortens 1990.10 to 1990.1, and 2001/02 may be two years.
   const followingYear = /^\d{4}\/\d\d$/.test(digits) && second === (first + 1) % 100;
-  if (/^\d{4}\.1$/.test(digits) || (followingYear && second <= 12 && second > 0)) {
+  if (/^\d{4}\.1$/.test(digits) || (followingYear && second <= 12)) {
     return fail('ambiguous');
   }
   if (/^\d{4}(?:([./-])\d\d?(?:\1\d\d?)?)?$/.test(digits)) return succeed(parts);
@@ -93,15 +93,17 @@ function readPeriod(text: string): Result<string, Fault> | undefined {
     return inPackForm([[Number(shortEnd[1])], [Number(`${shortEnd[2]}${shortEnd[3]}`)]]);
 
   const period = text.replace(/^(von|vom|from) /, '');
-  for (const { 0: mark, index } of period.matchAll(PERIOD_MARK)) {
+  const readings = [...period.matchAll(PERIOD_MARK)].flatMap(({ 0: mark, index }) => {
     const end = readPoint(period.slice(index + mark.length).trim());
     const start = end.ok ? readStart(period.slice(0, index).trim(), end.value) : end;
-    if (start.ok && end.ok) return inPackForm([start.value, end.value]);
-  }
-  return undefined;
+    return start.ok && end.ok ? inPackForm([start.value, end.value]) : [];
+  });
+  const possible = readings.filter(reading => reading.ok);
+  return possible.length > 1 ? fail('ambiguous') : (possible[0] ?? readings[0]);
 }
 
 function readPointOrPeriod(text: string): Result<string, Fault> {
+  if (parseDate(text)) return succeed(text);
   const point = readPoint(text);
   const single = point.ok ? inPackForm([point.value]) : point;
   if (single.ok || single.error === 'ambiguous') return single;
