@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import type { StandInSlot } from './request';
 
 /** File names and their bytes. */
-export type Files = Record<string, Uint8Array>;
+type Files = Record<string, Uint8Array>;
 
 const ROOT = join(__dirname, '..', '..');
 const CACHE = join(ROOT, '.cache', 'stand-ins');
@@ -19,22 +19,7 @@ const generatorHash = [
   ...['src/core/dates.ts', 'src/core/texts/dates.ts', 'package.json'].map(name => join(ROOT, name)),
 ].reduce((hash, file) => hash.update(readFileSync(file)), createHash('sha256'));
 
-const entries = new Map<string, Promise<string[]>>();
-const waiting: (() => void)[] = [];
-let freeTurns = availableParallelism() + 1;
-
-/** A whole tour may be asked for at once, but only a few pictures fit in memory. */
-async function inTurn(make: () => Promise<Files>): Promise<Files> {
-  if (freeTurns > 0) freeTurns -= 1;
-  else await new Promise<void>(start => waiting.push(start));
-  try {
-    return await make();
-  } finally {
-    const next = waiting.shift();
-    if (next) next();
-    else freeTurns += 1;
-  }
-}
+const lanes = new Map<StandInSlot, Promise<unknown>>();
 
 /** The folder appears whole or not at all, so that builds can run side by side. */
 async function publish(folder: string, files: Files): Promise<void> {
@@ -50,16 +35,23 @@ async function publish(folder: string, files: Files): Promise<void> {
   }
 }
 
-async function pathsIn(folder: string, make: () => Promise<Files>): Promise<string[]> {
-  if (!existsSync(folder)) await publish(folder, await inTurn(make));
-  return (await readdir(folder)).sort().map(name => join(folder, name));
-}
-
-/** The paths, sorted by name, of the files that `make` gives. `input` is all that they depend on. */
-export function cached(input: unknown, make: () => Promise<Files>): Promise<string[]> {
+/**
+ * The paths, sorted by name, of the files that `make` gives; `input` is all that they depend on.
+ * Each slot makes one thing at a time. That bounds the memory, and lets sharp's threads draw while
+ * this one encodes.
+ */
+export async function cached(
+  slot: StandInSlot,
+  input: unknown,
+  make: () => Promise<Files>,
+): Promise<string[]> {
   const key = generatorHash.copy().update(JSON.stringify(input)).digest('hex').slice(0, 24);
-  const entry =
-    entries.get(key) ?? pathsIn(join(CACHE, key), make).finally(() => entries.delete(key));
-  entries.set(key, entry);
-  return entry;
+  const folder = join(CACHE, `${slot}-${key}`);
+  const fill = async (): Promise<void> => {
+    if (!existsSync(folder)) await publish(folder, await make());
+  };
+  const filled = (lanes.get(slot) ?? Promise.resolve()).then(fill, fill);
+  lanes.set(slot, filled);
+  await filled;
+  return (await readdir(folder)).sort().map(name => join(folder, name));
 }

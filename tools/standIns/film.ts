@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createH264MP4Encoder } from 'h264-mp4-encoder';
 import sharp from 'sharp';
 import { LANGUAGES, inLanguage, type Bilingual } from '../../src/core/language';
@@ -42,7 +43,7 @@ function cover(frame: Buffer, top: Buffer): void {
   }
 }
 
-/** A silent MP4 that tilts from the roofs down to the street, one pixel a frame. */
+/** A silent MP4 that tilts from the roofs down to the street, two pixels a frame. */
 export async function makeFilm(
   recipe: DrawingRecipe,
   seed: string,
@@ -82,7 +83,10 @@ export async function makeFilm(
     speed: 10,
   });
   encoder.initialize();
-  for (let index = 0; index < FRAMES; index++) encoder.addFrameRgba(frameAt(index));
+  for (let index = 0; index < FRAMES; index++) {
+    encoder.addFrameRgba(frameAt(index));
+    await setImmediate();
+  }
   encoder.finalize();
   const film = encoder.FS.readFile(encoder.outputFilename);
   encoder.delete();

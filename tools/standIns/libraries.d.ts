@@ -2,16 +2,13 @@
 
 declare module 'opentype.js' {
   export interface PathCommand {
-    type: 'M' | 'L' | 'Q' | 'C' | 'Z';
+    type: 'M' | 'L' | 'Q' | 'Z';
     x?: number;
     y?: number;
     x1?: number;
     y1?: number;
-    x2?: number;
-    y2?: number;
   }
   export interface Glyph {
-    index: number;
     advanceWidth: number;
     path: { commands: PathCommand[] };
   }
@@ -27,7 +24,6 @@ declare module '@echogarden/espeak-ng-emscripten' {
   interface Speaker {
     set_voice(name: string): void;
     set_rate(wordsPerMinute: number): void;
-    set_pitch(pitch: number): void;
     get_samplerate(): number;
     synthesize(ssml: string, onSamples: (samples: Int16Array) => void): void;
   }

@@ -3,7 +3,8 @@ import { HOUSE_COLOURS } from './label';
 import type { Paragraph } from './sheetTexts';
 
 export const PAGE = { width: 840, height: 1188, margin: 64, textTop: 150, textBottom: 1050 };
-export const INK = { text: HOUSE_COLOURS.page, quiet: '#5E574C', accent: '#84620F' };
+/** With the paper, these are a page's only colours. */
+export const INK = { text: HOUSE_COLOURS.page, brown: '#6E5A2E', gold: HOUSE_COLOURS.gold };
 
 interface ParagraphStyle extends TextStyle {
   leading: number;
@@ -12,11 +13,11 @@ interface ParagraphStyle extends TextStyle {
 
 const STYLES: Record<Paragraph['role'], ParagraphStyle> = {
   title: { face: 'title', size: 48, colour: INK.text, leading: 58, spaceBefore: 0 },
-  date: { face: 'date', size: 42, colour: INK.accent, leading: 50, spaceBefore: 6 },
+  date: { face: 'date', size: 42, colour: INK.brown, leading: 50, spaceBefore: 6 },
   lead: { face: 'body', size: 37, colour: INK.text, leading: 53, spaceBefore: 34 },
-  heading: { face: 'title', size: 26, colour: INK.accent, leading: 36, spaceBefore: 36 },
+  heading: { face: 'title', size: 26, colour: INK.brown, leading: 36, spaceBefore: 36 },
   body: { face: 'body', size: 30, colour: INK.text, leading: 42, spaceBefore: 24 },
-  reference: { face: 'body', size: 21, colour: INK.quiet, leading: 28, spaceBefore: 4 },
+  reference: { face: 'body', size: 21, colour: INK.brown, leading: 28, spaceBefore: 4 },
 };
 
 export interface Line {

@@ -27,10 +27,13 @@ export type Variant = (typeof VARIANTS)[Building][number];
 export type Part = (typeof PARTS)[number];
 export type Sheet = (typeof SHEETS)[number];
 
-export interface DrawingRecipe {
-  setting: Setting;
+export interface Landmark {
   building: Building;
   variants: Variant[];
+}
+
+export interface DrawingRecipe extends Landmark {
+  setting: Setting;
   parts: Part[];
   light: Light;
   secondView: boolean;
@@ -39,6 +42,8 @@ export interface DrawingRecipe {
 export interface SheetRecipe {
   sheet: Sheet;
   languages: Language[];
+  /** Drawn on each page that has room. */
+  landmark: Landmark;
 }
 
 const quoted = (words: readonly string[]): string => words.map(word => `"${word}"`).join(' and ');
@@ -62,16 +67,20 @@ function wordProblem(
   return unknown && `the recipe's word "${unknown}" does not fit here; use ${known.join(', ')}`;
 }
 
+function landmarkOf(words: string[]): Landmark {
+  const [building = 'houses'] = among(BUILDINGS, words);
+  return { building, variants: among<Variant>(VARIANTS[building], words) };
+}
+
 export function parseDrawingRecipe(recipe: string): Result<DrawingRecipe, string> {
   const words = wordsOf(recipe);
-  const [building = 'houses'] = among(BUILDINGS, words);
-  const choices = [SETTINGS, BUILDINGS, LIGHTS, VIEWS];
-  const problem = wordProblem(words, choices, [...VARIANTS[building], ...PARTS]);
+  const landmark = landmarkOf(words);
+  const extras = [...VARIANTS[landmark.building], ...PARTS];
+  const problem = wordProblem(words, [SETTINGS, BUILDINGS, LIGHTS, VIEWS], extras);
   if (problem) return fail(problem);
   return succeed({
+    ...landmark,
     setting: among(SETTINGS, words)[0] ?? 'square',
-    building,
-    variants: among<Variant>(VARIANTS[building], words),
     parts: among(PARTS, words),
     light: among(LIGHTS, words)[0] ?? 'dusk',
     secondView: words.includes('view2'),
@@ -80,12 +89,14 @@ export function parseDrawingRecipe(recipe: string): Result<DrawingRecipe, string
 
 export function parseSheetRecipe(recipe: string): Result<SheetRecipe, string> {
   const words = wordsOf(recipe);
-  const problem = wordProblem(words, [SHEETS], LANGUAGES);
+  const landmark = landmarkOf(words);
+  const extras = [...VARIANTS[landmark.building], ...LANGUAGES];
+  const problem = wordProblem(words, [SHEETS, BUILDINGS], extras);
   if (problem) return fail(problem);
   const [sheet] = among(SHEETS, words);
   if (!sheet) return fail(`a document's recipe needs one of ${SHEETS.join(', ')}`);
   const languages = among(LANGUAGES, words);
-  return succeed({ sheet, languages: languages.length > 0 ? languages : [...LANGUAGES] });
+  return succeed({ sheet, landmark, languages: languages.length > 0 ? languages : [...LANGUAGES] });
 }
 
 export const voiceRecipeProblem = (recipe: string): string | undefined =>

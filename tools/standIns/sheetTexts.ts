@@ -19,7 +19,7 @@ const WORDS = {
   de: {
     window: 'Zeitfenster',
     story: 'Die Geschichte',
-    facts: 'Fakten und Belege',
+    facts: 'Die Fakten',
     place: 'Der Ort',
     significance: 'Die Bedeutung',
     now: 'Heute',
@@ -30,7 +30,7 @@ const WORDS = {
   en: {
     window: 'Time window',
     story: 'The story',
-    facts: 'Facts and references',
+    facts: 'The facts',
     place: 'The place',
     significance: 'Why it mattered',
     now: 'Today',

@@ -28,7 +28,7 @@ function planPhoto({ recipe, window }: StandInRequest): Plan {
   if (!drawing.ok) return drawing;
   const seed = window?.id ?? '';
   return succeed(async () => ({
-    files: await cached(['photo', drawing.value, seed], async () => ({
+    files: await cached('photo', [drawing.value, seed], async () => ({
       'drawing.jpg': await makePicture(drawing.value, seed),
     })),
   }));
@@ -38,11 +38,11 @@ function planDocument({ recipe, window, subject }: StandInRequest): Plan {
   const parsed = parseSheetRecipe(recipe);
   if (!parsed.ok) return parsed;
   if (!window || !subject) return fail(NEEDS_WINDOW);
-  const { sheet, languages } = parsed.value;
+  const { sheet, languages, landmark } = parsed.value;
   return succeed(async () => {
     const texts = languages.map(language => sheetText(sheet, language, window, subject));
-    const files = await cached(['document', texts], async () => {
-      const pages = await makePages(texts);
+    const files = await cached('document', [texts, landmark, window.id], async () => {
+      const pages = await makePages(texts, landmark, window.id);
       const name = (index: number): string => `page-${String(index + 1).padStart(3, '0')}.png`;
       return Object.fromEntries(pages.map((page, index) => [name(index), page]));
     });
@@ -55,7 +55,7 @@ function planFilm({ recipe, window }: StandInRequest): Plan {
   if (!drawing.ok) return drawing;
   if (!window) return fail(NEEDS_WINDOW);
   return succeed(async () => {
-    const files = await cached(['film', drawing.value, window.id, window.title], async () => {
+    const files = await cached('film', [drawing.value, window.id, window.title], async () => {
       const { film, poster } = await makeFilm(drawing.value, window.id, window.title);
       return { 'film.mp4': film, 'poster.jpg': poster };
     });
@@ -68,7 +68,7 @@ function planAudio({ recipe, speech }: StandInRequest): Plan {
   if (problem) return fail(problem);
   if (!speech?.text.trim()) return fail('the synthetic voice needs a transcript to read');
   return succeed(async () => ({
-    files: await cached(['audio', speech], async () => ({
+    files: await cached('audio', speech, async () => ({
       'voice.mp3': await makeVoice(speech.language, speech.text),
     })),
   }));

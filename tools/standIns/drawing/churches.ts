@@ -43,7 +43,8 @@ const spiredTower = (paint: Paint): Shapes => [
 
 const lanternTower = (paint: Paint): Shapes => [
   wall(42, 0, 300, paint),
-  box(36, 300, 500, paint.trim),
+  box(38, 300, 500, paint.wall),
+  box(34, 300, 500, paint.trim),
   at(27, 0, box(9, 300, 500, paint.shadow)),
   [200, 330, 420].map(sill => at(0, sill, framedWindow(10, 46, 'round', paint))),
   [300, 400].map(height => cornice(40, height, paint)),

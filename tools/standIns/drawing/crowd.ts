@@ -1,7 +1,7 @@
 import { disc, placed, rect, shape, stroke, turned, type Shapes } from '../svg';
 import type { Chance } from './chance';
 import { FLAME, LINEN, RED, sheer } from './palette';
-import { arm, back, lookOf, type Look } from './person';
+import { arm, back, distantBack, lookOf, type Look } from './person';
 import {
   DRAWING_WIDTH,
   MIDDLE,
@@ -13,6 +13,7 @@ import {
 } from './scene';
 
 const ROWS = [8, 22, 40, 62, 90, 126, 172, 230, 304, 400, 520];
+const DISTANT = 70;
 /** With a police line before it, the crowd keeps to the foreground. */
 const BEHIND_CORDON = 380;
 
@@ -52,7 +53,13 @@ export function crowd(scene: Scene): Standing[] {
         : [palette.ink, (depth - 200) / 560];
     return times(Math.ceil(DRAWING_WIDTH / pitch) + 1, index => {
       const look = lookOf(palette, chance, tint, share);
-      const body = placed(0, chance.between(-4, 5), 1, held(scene, look, chance), back(look));
+      const body = placed(
+        0,
+        chance.between(-4, 5),
+        1,
+        held(scene, look, chance),
+        (depth < DISTANT ? distantBack : back)(look),
+      );
       return standing(
         (index + chance.between(-0.3, 0.3)) * pitch,
         depth * chance.between(0.93, 1.07),

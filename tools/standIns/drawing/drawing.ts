@@ -1,4 +1,4 @@
-import type { DrawingRecipe, Part } from '../recipe';
+import type { DrawingRecipe, Landmark, Part } from '../recipe';
 import { joined, placed, type Shapes } from '../svg';
 import { bunting, dust, leaflets, rain } from './air';
 import { block } from './blocks';
@@ -8,7 +8,7 @@ import { cameras, lamps, loudspeakers, stage, trees } from './furniture';
 import { ground } from './ground';
 import { hall } from './halls';
 import { houses, neighbours } from './houses';
-import { paintOf } from './masonry';
+import { paintOf, type Paint } from './masonry';
 import { group, musicians, police, queue, readers, watchers } from './people';
 import { GROUND, sceneOf, type Scene, type Standing } from './scene';
 import { sky, skyline } from './sky';
@@ -33,6 +33,15 @@ function zoomOf({ building, variants, secondView }: Scene): number {
     variants.some(variant => ['tower', 'dome', 'highrise', 'mast'].includes(variant));
   if (tall) return secondView ? 0.88 : 1.02;
   return secondView ? 1.26 : 1.08;
+}
+
+/** The landmark alone, centred on 0 and standing on it, at most 800 wide and 670 high. */
+export function drawLandmark(landmark: Landmark, seed: string, paint: Paint): Shapes {
+  const scene = sceneOf(
+    { ...landmark, setting: 'square', parts: [], light: 'day', secondView: false },
+    seed,
+  );
+  return LANDMARKS[landmark.building](scene, paint);
 }
 
 /** The seed places the buildings, so a place looks the same in every light. */

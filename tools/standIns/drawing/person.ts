@@ -46,6 +46,12 @@ export const back = (look: Look): Shapes => [
   headwear(look),
 ];
 
+/** All that shows of someone far back in a crowd. */
+export const distantBack = (look: Look): Shapes => [
+  rect(-16, -83, 32, 64, look.coat, 11),
+  disc(0, -91, 7.6, look.hair),
+];
+
 export const arm = (path: string, look: Look, width = 6): string =>
   stroke(path, mix(look.coat, look.ink, 0.2), width);
 
