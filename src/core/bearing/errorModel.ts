@@ -1,8 +1,8 @@
-import type { Attitude } from './attitude';
-import type { ExpectedField, FieldCheck } from './fieldCheck';
+import { toWorld, type Attitude } from './attitude';
+import { closeness, weightOf, type ExpectedField, type FieldCheck } from './fieldCheck';
 import { Kalman, type Terms } from './kalman';
 import { MAGNETIC, MOTION } from './tuning';
-import { dot, type Vector } from './vector';
+import type { Vector } from './vector';
 
 type Triple = readonly [number, number, number];
 
@@ -17,6 +17,7 @@ const VELOCITY = [7, 8] as const;
 const OFFSET = [9, 10, 11] as const;
 /** By how much the field here differs from the city's, to the north and upwards. */
 const LOCAL_FIELD = [12, 13] as const;
+const [LOCAL_NORTH, LOCAL_UP] = LOCAL_FIELD;
 const STATE_COUNT = 14;
 
 const AXES = [0, 1, 2] as const;
@@ -54,10 +55,6 @@ export class ErrorModel {
 
   get fieldOffset(): Vector {
     return this.vector(OFFSET);
-  }
-
-  get headingVariance(): number {
-    return this.kalman.variance(HEADING);
   }
 
   get hasLostTilt(): boolean {
@@ -98,17 +95,26 @@ export class ErrorModel {
     for (const state of VELOCITY) kalman.observe([[state, 1]], 0, MOTION.velocityNoise ** 2 / dt);
   }
 
-  /** `field` has the offset taken off already, and counts for `seconds` of clean readings. */
-  observeField(attitude: Attitude, field: FieldCheck, seconds: number): void {
-    const { kalman, expected, fieldOffset } = this;
-    const observe = (axis: Vector, term: Terms[number], value: number, noise: number): void => {
-      const terms = [term, ...AXES.map(i => [OFFSET[i], axis[i]] as const)];
-      kalman.observe(terms, value + dot(axis, fieldOffset), noise ** 2 / seconds);
-    };
-    const levelNoise = MAGNETIC.noise * MAGNETIC.levelNoiseFactor;
-    observe(attitude.east, [HEADING, expected.north], field.angle * expected.north, MAGNETIC.noise);
-    observe(attitude.north, [LOCAL_FIELD[0], 1], field.horizontal - expected.north, levelNoise);
-    observe(attitude.up, [LOCAL_FIELD[1], 1], field.up - expected.up, levelNoise);
+  /** `field` has the offset taken off already, and stands for `dt` seconds of readings. */
+  observeField(attitude: Attitude, field: FieldCheck, dt: number): void {
+    const { kalman } = this;
+    const { north, up } = this.expected;
+    const offsetAlong = (axis: Vector): Terms => AXES.map(i => [OFFSET[i], axis[i]]);
+    const eastward: Terms = [[HEADING, north], [ERROR[1], -up], ...offsetAlong(attitude.east)];
+    const northward: Terms = [[LOCAL_NORTH, 1], [ERROR[0], up], ...offsetAlong(attitude.north)];
+    const upward: Terms = [[LOCAL_UP, 1], [ERROR[0], -north], ...offsetAlong(attitude.up)];
+
+    // The gate widens as the gyroscope's heading ages, so that the field gets back in.
+    const unknown = Math.sqrt(kalman.variance(eastward)) / north;
+    const gate = Math.hypot(MAGNETIC.agreementSpread, MAGNETIC.gateSpreads * unknown);
+    const weight = weightOf(field.disturbance) * closeness(field.angle, gate);
+    const variance = MAGNETIC.noise ** 2 / (weight * dt);
+    const levelVariance = variance * MAGNETIC.levelNoiseFactor ** 2;
+
+    const offset = toWorld(attitude, this.fieldOffset);
+    kalman.observe(eastward, offset[0] + field.angle * north, variance);
+    kalman.observe(northward, offset[1] + field.horizontal - north, levelVariance);
+    kalman.observe(upward, offset[2] + field.up - up, levelVariance);
   }
 
   /** The rotation, about east, north and up, that the caller must now apply to its attitude. */

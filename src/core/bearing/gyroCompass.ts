@@ -1,15 +1,9 @@
 import { attitudeFrom, rotated, toDevice, toWorld, type Attitude } from './attitude';
 import { ErrorModel, type Motion } from './errorModel';
-import {
-  checkField,
-  closeness,
-  rememberDisturbance,
-  weightOf,
-  type ExpectedField,
-} from './fieldCheck';
+import { checkField, rememberDisturbance, type ExpectedField } from './fieldCheck';
 import { easing, type CompassReading, type Step } from './step';
 import { Trust } from './trust';
-import { MAGNETIC, SMOOTHING } from './tuning';
+import { SMOOTHING } from './tuning';
 import { add, dot, mix, scale, subtract, ZERO, type Vector } from './vector';
 
 // Ten corrections a second are as good as fifty; a little under 0.1 s allows for jitter.
@@ -74,18 +68,17 @@ export class GyroCompass {
 
     const field = scale(this.fieldIntegral, 1 / motion.dt);
     const raw = checkField(field, expected);
-    const corrected = checkField(subtract(field, toWorld(attitude, errors.fieldOffset)), expected);
-    this.disturbance = rememberDisturbance(this.disturbance, corrected.disturbance, motion.dt);
-    corrected.disturbance = this.disturbance;
+    const offsetFree = checkField(subtract(field, toWorld(attitude, errors.fieldOffset)), expected);
+    // The offset may have been learnt from a stray field, so it must not make a clean one look bad.
+    const disturbance = Math.min(raw.disturbance, offsetFree.disturbance);
+    this.disturbance = rememberDisturbance(this.disturbance, disturbance, motion.dt);
+    const corrected = { ...offsetFree, disturbance: this.disturbance };
 
     if (this.trust.hasLostToRival) {
       errors.restartHeading(raw.angle);
       this.trust = new Trust();
     } else {
-      // The gate widens as the gyroscope's heading ages, so that the field gets back in.
-      const gate = Math.sqrt(MAGNETIC.agreementSpread ** 2 + errors.headingVariance);
-      const weight = weightOf(corrected.disturbance) * closeness(corrected.angle, gate);
-      errors.observeField(attitude, corrected, weight * motion.dt);
+      errors.observeField(attitude, corrected, motion.dt);
     }
 
     const correction = errors.takeCorrection();

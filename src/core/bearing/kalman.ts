@@ -15,8 +15,11 @@ export class Kalman {
     return this.values[state]!;
   }
 
-  variance(state: number): number {
-    return this.covariance[state]![state]!;
+  /** Of the sum of `terms`. */
+  variance(terms: Terms): number {
+    let sum = 0;
+    for (const [i, a] of terms) for (const [j, b] of terms) sum += a * b * this.covariance[i]![j]!;
+    return sum;
   }
 
   set(state: number, value: number): void {

@@ -8,7 +8,7 @@ import { mix, type Vector } from './vector';
 export class PlainCompass {
   private gravity: Vector;
   private field: Vector;
-  private disturbance = TRUST.limit + TRUST.startDoubt;
+  private disturbance = TRUST.plainLimit + TRUST.startDoubt;
 
   constructor(
     private readonly expected: ExpectedField,
@@ -24,6 +24,6 @@ export class PlainCompass {
     const attitude = attitudeFrom(this.gravity, this.field);
     const { disturbance } = checkField(toWorld(attitude, this.field), this.expected);
     this.disturbance = rememberDisturbance(this.disturbance, disturbance, dt);
-    return { attitude, trusted: this.disturbance < TRUST.limit };
+    return { attitude, trusted: this.disturbance < TRUST.plainLimit };
   }
 }

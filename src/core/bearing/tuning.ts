@@ -6,7 +6,7 @@ export const MOTION = {
   startTiltSpread: 0.2,
   gyroNoise: 0.003,
   /** The share of a change of rate between two samples that is integrated wrongly. */
-  samplingError: 0.1,
+  samplingError: 0.05,
   biasSpread: 0.007,
   biasWalk: 0.0001,
   scaleSpread: 0.015,
@@ -24,7 +24,7 @@ export const MAGNETIC = {
   noise: 0.03,
   /** North and up say less than east does, since they vary more from place to place. */
   levelNoiseFactor: 2,
-  offsetSpread: 0.15,
+  offsetSpread: 0.1,
   offsetWalk: 0.004,
   /** Wide, so that the offset is learnt from turning and never from the city's expected field. */
   localSpread: 0.5,
@@ -33,19 +33,23 @@ export const MAGNETIC = {
   halfWeightDisturbance: 0.2,
   /** How far a good reading's north strays from the gyroscope's. */
   agreementSpread: 0.2,
+  /** The gate widens by this many spreads of what the filter does not know. */
+  gateSpreads: 2,
   disturbanceMemoryS: 0.5,
 };
 
 export const TRUST = {
-  /** About 17°: just inside the 20° at which a hint becomes wrong. */
-  limit: 0.3,
-  startDoubt: 0.2,
-  settlingS: 3,
+  /** About 14°, well inside the 20° at which a hint becomes wrong. */
+  limit: 0.25,
+  /** Wider without a gyroscope, where each step's jolt shows as a wrong dip. */
+  plainLimit: 0.3,
+  startDoubt: 0.1,
+  settlingS: 2,
   /** Doubt a second while the gyroscope alone carries the heading. */
   drift: 0.003,
   /** Doubt a second while a clean field contradicts the heading. */
-  contradiction: 0.05,
-  cleanDisturbance: 0.1,
+  contradiction: 0.1,
+  cleanDisturbance: 0.07,
   evidenceMemoryS: 30,
   /** A rival north wins with this many times the present one's evidence, and a second more. */
   rivalFactor: 2,
@@ -55,5 +59,5 @@ export const SMOOTHING = {
   correctionS: 0.2,
   /** Without a gyroscope. */
   gravityS: 0.15,
-  fieldS: 0.15,
+  fieldS: 0.1,
 };
