@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { cameraBearing, cameraPitch } from '../../src/core/bearing/attitude';
+import { cameraBearing } from '../../src/core/bearing/attitude';
 import { createBearingFilter } from '../../src/core/bearing/filter';
+import { hintFor } from '../../src/core/bearing/hint';
 import type { MagneticField } from '../../src/core/model/content';
 import { numberText, readTable } from './table';
-
-export const STEEPEST_PITCH_DEG = 60;
 
 const GYRO_COLUMNS = ['gx', 'gy', 'gz'] as const;
 
@@ -40,17 +39,15 @@ export function replayBearings(file: string, field: MagneticField): ReplayedBear
   const filter = createBearingFilter(field);
   return readTable(file, sensorRow).map(({ t, ax, ay, az, gx, gy, gz, mx, my, mz }) => {
     const hasGyro = gx !== undefined && gy !== undefined && gz !== undefined;
-    const { attitude, trusted } = filter.update({
+    const reading = filter.update({
       t,
       acceleration: [ax, ay, az],
       rotationRate: hasGyro ? [gx, gy, gz] : undefined,
       field: [mx, my, mz],
     });
-    return {
-      t,
-      bearingDeg: cameraBearing(attitude),
-      trusted: trusted && Math.abs(cameraPitch(attitude)) <= STEEPEST_PITCH_DEG,
-    };
+    const bearingDeg = cameraBearing(reading.attitude);
+    // Trusted is what the hint would act on, so a camera that points too steeply is not.
+    return { t, bearingDeg, trusted: hintFor(reading, bearingDeg).kind === 'facing' };
   });
 }
 

@@ -2,10 +2,11 @@ import { basename } from 'node:path';
 import { z } from 'zod';
 import { turnBetween } from '../../src/core/geo';
 import type { MagneticField } from '../../src/core/model/content';
-import { replayBearings, STEEPEST_PITCH_DEG } from './bearing';
+import { replayBearings } from './bearing';
 import { InputError, numberText, readTable } from './table';
 
 const SETTLING_S = 5;
+const STEEPEST_PITCH_DEG = 60;
 const WRONG_DEG = 20;
 
 const truthRow = z.object({

@@ -43,6 +43,7 @@ function readLines(file: string): Line[] {
     parse(readFileSync(resolve(process.env.INIT_CWD ?? '', file)), {
       bom: true,
       trim: true,
+      delimiter: [',', ';', '\t'],
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       skip_records_with_empty_values: true,
@@ -64,7 +65,7 @@ export function readTable<Row extends z.ZodObject>(file: string, row: Row): z.ou
   const names = header.cells.map(name => name.trim().toLowerCase());
   for (const [name, cell] of Object.entries(row.shape)) {
     if (!names.includes(name) && !z.safeParse(cell, undefined).success) {
-      throw new InputError(`${place(header)}the comma-separated header has no column ${name}`);
+      throw new InputError(`${place(header)}the header has no column ${name}`);
     }
     if (names.indexOf(name) !== names.lastIndexOf(name)) {
       throw new InputError(`${place(header)}the header has the column ${name} twice`);

@@ -76,6 +76,12 @@ test('reads a byte order mark, CRLF, spaces, empty rows and columns in any order
   assert.equal(walk(['\ufeffLng, Lat ,t\r', ',,\r', '\r', '-122.4, 37.8 ,"1"\r', '']), 'arrived 6');
 });
 
+test('reads semicolons and tabs, and refuses a decimal comma', () => {
+  assert.equal(walk(['t;lat;lng', '1;37.8;-122.4']), 'arrived 6');
+  assert.equal(walk(['t\taccuracy_m\tlat\tlng', '1\t\t37.8\t-122.4']), 'arrived 6');
+  refuses(() => walk(['t;lat;lng', '1;37,8;-122,4']), /line 2: the row has 5 cells/);
+});
+
 test('names the file, line and cause of a bad recording', () => {
   refuses(() => walk([FIX_HEADER, '', '0,north,1,5']), /recording.csv, line 3: lat .*"north"/);
   refuses(() => walk([FIX_HEADER, '0,91,1,5']), /line 2: lat must be between -90 and 90/);
