@@ -12,7 +12,7 @@ import { placed, rasterise, rect } from './svg';
 const WIDTH = 640;
 const HEIGHT = 368;
 const BAND = 64;
-const FRAME_RATE = 12;
+const FRAME_RATE = 10;
 const FRAMES = 4 * FRAME_RATE;
 const ROW_BYTES = WIDTH * 4;
 const LABEL_ROW = 26;
@@ -43,6 +43,16 @@ function cover(frame: Buffer, top: Buffer): void {
   }
 }
 
+/** The encoder writes the time of day into three headers, which follow the frames. */
+function withoutTimestamps(mp4: Uint8Array): Buffer {
+  const film = Buffer.from(mp4);
+  for (const header of ['mvhd', 'tkhd', 'mdhd']) {
+    const createdAt = film.lastIndexOf(header) + 8;
+    film.fill(0, createdAt, createdAt + 8);
+  }
+  return film;
+}
+
 /** A silent MP4 that tilts from the roofs down to the street, two pixels a frame. */
 export async function makeFilm(
   recipe: DrawingRecipe,
@@ -50,12 +60,12 @@ export async function makeFilm(
   title: Bilingual,
 ): Promise<{ film: Uint8Array; poster: Buffer }> {
   const view = HEIGHT - BAND;
-  const scale = (WIDTH / DRAWING_WIDTH) * 1.06;
+  const scale = (WIDTH / DRAWING_WIDTH) * 1.02;
   const [scene, band, mark] = await Promise.all([
     rasterise(
       WIDTH,
       view + 2 * FRAMES,
-      placed((WIDTH - DRAWING_WIDTH * scale) / 2, -20, scale, drawScene(recipe, seed)),
+      placed((WIDTH - DRAWING_WIDTH * scale) / 2, -22, scale, drawScene(recipe, seed)),
     )
       .raw()
       .toBuffer(),
@@ -85,10 +95,11 @@ export async function makeFilm(
   encoder.initialize();
   for (let index = 0; index < FRAMES; index++) {
     encoder.addFrameRgba(frameAt(index));
+    // Lets the other stand-ins hand their next picture to sharp.
     await setImmediate();
   }
   encoder.finalize();
-  const film = encoder.FS.readFile(encoder.outputFilename);
+  const film = withoutTimestamps(encoder.FS.readFile(encoder.outputFilename));
   encoder.delete();
 
   const raw = { width: WIDTH, height: HEIGHT, channels: 4 } as const;

@@ -20,10 +20,10 @@ const PARTS = [
 ] as const;
 const SHEETS = ['story', 'facts', 'place', 'significance'] as const;
 
-export type Setting = (typeof SETTINGS)[number];
+type Setting = (typeof SETTINGS)[number];
 export type Light = (typeof LIGHTS)[number];
-export type Building = (typeof BUILDINGS)[number];
-export type Variant = (typeof VARIANTS)[Building][number];
+type Building = (typeof BUILDINGS)[number];
+type Variant = (typeof VARIANTS)[Building][number];
 export type Part = (typeof PARTS)[number];
 export type Sheet = (typeof SHEETS)[number];
 

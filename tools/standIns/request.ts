@@ -10,6 +10,11 @@ export type WindowTexts = Pick<
   'id' | 'number' | 'title' | 'summary' | 'placeNow' | 'placeThen' | 'whyHere'
 >;
 
+export interface Speech {
+  language: Language;
+  text: string;
+}
+
 export interface StandInRequest {
   /** The whole cell. */
   recipe: string;
@@ -19,7 +24,7 @@ export interface StandInRequest {
   /** That window's subject. */
   subject?: Subject;
   /** For `audio`. */
-  speech?: { language: Language; text: string };
+  speech?: Speech;
 }
 
 /** Absolute paths in the cache: one picture, a document's pages, one MP4 with a poster, or one MP3. */

@@ -69,7 +69,7 @@ function planAudio({ recipe, speech }: StandInRequest): Plan {
   if (!speech?.text.trim()) return fail('the synthetic voice needs a transcript to read');
   return succeed(async () => ({
     files: await cached('audio', speech, async () => ({
-      'voice.mp3': await makeVoice(speech.language, speech.text),
+      'voice.mp3': await makeVoice(speech),
     })),
   }));
 }

@@ -1,56 +1,24 @@
-import { setImmediate } from 'node:timers/promises';
-import type { Language } from '../../src/core/language';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import type { Speech } from './request';
 
-const VOICES: Record<Language, string> = { de: 'de', en: 'en-gb' };
-const WORDS_PER_MINUTE = 155;
-const SAMPLE_RATE = 16_000;
-const KILOBITS = 24;
-const SAMPLES_AT_ONCE = 4608;
+// Voices are a third of a tour's work and all JavaScript, so they get a thread of their own.
+let idleWorker: Worker | undefined;
 
-/** The synthesiser reads SSML, so a tour's text must be escaped. */
-const asSsml = (text: string): string =>
-  text
-    .replace(/&/g, '&amp;')
-    .replace(/</g, '&lt;')
-    .replace(/>/g, '&gt;')
-    .replace(/\n\s*\n/g, ' <break time="700ms"/> ');
-
-/** The encoder can resample too, but takes three times as long with it. */
-function resampled(samples: Int16Array, rate: number): Int16Array {
-  const step = rate / SAMPLE_RATE;
-  return new Int16Array(Math.floor(samples.length / step)).map((_, index) => {
-    const before = Math.floor(index * step);
-    const share = index * step - before;
-    return (samples[before] ?? 0) * (1 - share) + (samples[before + 1] ?? 0) * share;
-  });
-}
-
-async function speak(language: Language, text: string): Promise<Int16Array> {
-  const { default: loadSynthesiser } = await import('@echogarden/espeak-ng-emscripten');
-  // A used synthesiser carries state from its last text, and would give other bytes.
-  const speaker = new (await loadSynthesiser()).eSpeakNGWorker();
-  speaker.set_voice(VOICES[language]);
-  speaker.set_rate(WORDS_PER_MINUTE);
-  const pieces: Uint8Array[] = [];
-  speaker.synthesize(asSsml(text), samples => {
-    pieces.push(new Uint8Array(samples.buffer));
-  });
-  const samples = new Int16Array(new Uint8Array(Buffer.concat(pieces)).buffer);
-  return resampled(samples, speaker.get_samplerate());
+function startWorker(): Worker {
+  const modules = [require.resolve('tsx/cjs'), require.resolve('./voiceWorker')];
+  const script = modules.map(file => `require(${JSON.stringify(file)});`).join('');
+  return new Worker(script, { eval: true, execArgv: [] });
 }
 
 /** A mono MP3. */
-export async function makeVoice(language: Language, text: string): Promise<Buffer> {
-  const { Mp3Encoder } = await import('@breezystack/lamejs');
-  const samples = await speak(language, text);
-  const encoder = new Mp3Encoder(1, SAMPLE_RATE, KILOBITS);
-  const pieces: Buffer[] = [];
-  for (let start = 0; start < samples.length; start += SAMPLES_AT_ONCE) {
-    pieces.push(
-      Buffer.from(encoder.encodeBuffer(samples.subarray(start, start + SAMPLES_AT_ONCE))),
-    );
-    // Lets the other stand-ins hand their next picture to sharp.
-    await setImmediate();
-  }
-  return Buffer.concat([...pieces, Buffer.from(encoder.flush())]);
+export async function makeVoice(speech: Speech): Promise<Uint8Array> {
+  const worker = idleWorker ?? startWorker();
+  idleWorker = undefined;
+  worker.ref();
+  worker.postMessage(speech);
+  const [mp3] = (await once(worker, 'message')) as [Uint8Array];
+  worker.unref();
+  idleWorker = worker;
+  return mp3;
 }

@@ -15,7 +15,7 @@ export interface Paint {
   pane(): string;
 }
 
-export type Arch = 'flat' | 'round' | 'pointed';
+type Arch = 'flat' | 'round' | 'pointed';
 
 export function paintOf(scene: Scene, wall: string, haze: number, concern: string): Paint {
   const { palette } = scene;
