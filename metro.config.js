@@ -2,14 +2,22 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
-
-// A module is evaluated when it is first used, so the map never waits for the other screens.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+const packUrl = process.env.EXPO_PUBLIC_PACK_URL ?? '';
 
 // The address is compiled in, and Metro's cache would otherwise keep an earlier one.
-config.cacheVersion = process.env.EXPO_PUBLIC_PACK_URL ?? '';
+config.cacheVersion = packUrl;
+
+config.transformer.getTransformOptions = async (_entryFiles, { dev, platform }) => {
+  // A website brings its pack along; an installed app could never get past its first screen.
+  if (!dev && platform !== 'web' && !packUrl.startsWith('https://')) {
+    throw new Error(
+      'A release build needs EXPO_PUBLIC_PACK_URL, the https address of a published ' +
+        'manifest.json. See docs/releasing.md.',
+    );
+  }
+  // A module is evaluated when it is first used, so the map never waits for the other screens.
+  return { transform: { experimentalImportSupport: true, inlineRequires: true } };
+};
 
 module.exports = withNativeWind(config, {
   input: './global.css',

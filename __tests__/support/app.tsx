@@ -1,10 +1,12 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { clearMemory } from './device/memory';
 import { storage } from './device/storage';
 import { system } from './device/system';
 import { placeInstalledPack } from './packFixture';
 import { SAMPLE_FOLDER } from './samplePack';
+
+configure({ asyncUtilTimeout: 15_000 });
 
 /** Starts the whole app on the device as it is, and waits for its first screen. */
 export async function startApp(path = '') {

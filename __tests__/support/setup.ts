@@ -5,5 +5,3 @@ import { join } from 'node:path';
 // Each file there fakes one edge of the device and resets it before every test.
 const deviceFolder = join(__dirname, 'device');
 for (const file of readdirSync(deviceFolder)) require(join(deviceFolder, file));
-
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });

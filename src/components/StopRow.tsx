@@ -15,7 +15,13 @@ interface Props extends Omit<RowProps, 'title' | 'leading'> {
 }
 
 /** A window in a list: its badge, title, kind and date, then any further details. */
-export function StopRow({ stop, withPicture, spokenPrefix, details = [], ...props }: Props): ReactNode {
+export function StopRow({
+  stop,
+  withPicture,
+  spokenPrefix,
+  details = [],
+  ...props
+}: Props): ReactNode {
   const { t, local, kindAndDate } = useWording();
   const visited = useIsVisited(stop.window.id);
   const title = local(stop.window.title);

@@ -13,13 +13,16 @@ export function stopsInTime(tour: Tour): Stop[] {
 /** The aspects behind an event, or the events in front of an aspect. */
 export function relatedSubjects(tour: Tour, subject: Subject): Subject[] {
   if (subject.kind === 'event') return lookUp(tour.subjectById, subject.backgroundIds);
-  return tour.timeline.entries.map(entry => entry.subject).filter(event => event.backgroundIds.includes(subject.id));
+  return tour.timeline.entries
+    .map(entry => entry.subject)
+    .filter(event => event.backgroundIds.includes(subject.id));
 }
 
 /** A window of the subject just before this one in time, and of the one just after. */
 export function neighbours(tour: Tour, subject: Subject): { before?: Stop; after?: Stop } {
   const { entries } = tour.timeline;
   const index = entries.findIndex(entry => entry.subject === subject);
-  const stopAt = (at: number): Stop | undefined => tour.stops.find(stop => stop.subject === entries[at]?.subject);
+  const stopAt = (at: number): Stop | undefined =>
+    tour.stops.find(stop => stop.subject === entries[at]?.subject);
   return { before: stopAt(index - 1), after: stopAt(index + 1) };
 }

@@ -56,11 +56,14 @@ export function layOutTimeline(subjects: Subject[]): Timeline {
   });
 
   const points = marks.map(({ day }) => dayToPoint(day));
-  const isBusy = (year: number): boolean => points.filter(point => point.year === year).length >= BUSY_YEAR_MARKS;
+  const isBusy = (year: number): boolean =>
+    points.filter(point => point.year === year).length >= BUSY_YEAR_MARKS;
   return {
     entries: [...entries.values()],
     years: stretches(points.map(({ year }) => ({ year }))),
-    months: stretches(points.map(({ year, month }) => ({ year, month }))).filter(({ year }) => isBusy(year)),
+    months: stretches(points.map(({ year, month }) => ({ year, month }))).filter(({ year }) =>
+      isBusy(year),
+    ),
   };
 }
 
@@ -71,7 +74,8 @@ export function labelled(candidates: AxisStretch[], labelWidth: number): AxisStr
   const length = ({ from, to }: AxisStretch): number => Math.round((to - from) * 1e6);
   for (const stretch of [...candidates].sort((a, b) => length(b) - length(a))) {
     const fits = stretch.from + labelWidth <= 1.01;
-    if (fits && chosen.every(other => Math.abs(other.from - stretch.from) >= labelWidth)) chosen.push(stretch);
+    if (fits && chosen.every(other => Math.abs(other.from - stretch.from) >= labelWidth))
+      chosen.push(stretch);
   }
   return chosen.sort((a, b) => a.from - b.from);
 }

@@ -11,9 +11,10 @@ const APPLICATIONS = [
 
 /** `CHROME_PATH`, or else the installed Chrome or Chromium. */
 export function findBrowser(): string | undefined {
-  const { CHROME_PATH, PATH = '' } = process.env;
-  const onPath = PATH.split(delimiter).flatMap(folder => COMMANDS.map(name => join(folder, name)));
-  return (CHROME_PATH ? [CHROME_PATH] : [...onPath, ...APPLICATIONS]).find(existsSync);
+  const chosen = process.env.CHROME_PATH;
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const onPath = folders.flatMap(folder => COMMANDS.map(name => join(folder, name)));
+  return (chosen ? [chosen] : [...onPath, ...APPLICATIONS]).find(existsSync);
 }
 
 /** A camera feed of pure green, a colour that no picture in the app has. */

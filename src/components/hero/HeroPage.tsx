@@ -1,6 +1,12 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, interpolate, useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  FadeIn,
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useViewport } from '../../shared/useViewport';
 import { useWording } from '../../shared/useWording';
@@ -30,7 +36,12 @@ export function HeroPage({ lead, actions, children, ...hero }: Props): ReactNode
   const scrolled = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(event => scrolled.set(event.contentOffset.y));
   const stickyStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrolled.get() + top, [pictureHeight - 130, pictureHeight - 80], [0, 1], 'clamp'),
+    opacity: interpolate(
+      scrolled.get() + top,
+      [pictureHeight - 130, pictureHeight - 80],
+      [0, 1],
+      'clamp',
+    ),
   }));
 
   return (
@@ -39,14 +50,20 @@ export function HeroPage({ lead, actions, children, ...hero }: Props): ReactNode
         <BackButton />
       </View>
       {landscape && (
-        <View className="w-[44%] justify-center pb-3" style={{ paddingLeft: left, marginBottom: bottom }}>
+        <View
+          className="w-[44%] justify-center pb-3"
+          style={{ paddingLeft: left, marginBottom: bottom }}
+        >
           <Hero {...hero} />
         </View>
       )}
       <View className="flex-1" style={{ paddingRight: right, paddingBottom: bottom }}>
         <Animated.ScrollView onScroll={onScroll} scrollEventThrottle={16}>
           {!landscape && <Hero {...hero} pictureHeight={pictureHeight} />}
-          <View className={`gap-4 pb-6 ${COLUMN}`} style={{ paddingTop: landscape ? top + 16 : 16 }}>
+          <View
+            className={`gap-4 pb-6 ${COLUMN}`}
+            style={{ paddingTop: landscape ? top + 16 : 16 }}
+          >
             {lead}
             {complete && (
               <Animated.View entering={FadeIn.duration(200)} style={styles.cards}>
@@ -64,7 +81,10 @@ export function HeroPage({ lead, actions, children, ...hero }: Props): ReactNode
       </View>
       {complete && !landscape && (
         <Animated.View aria-hidden style={[styles.sticky, stickyStyle]}>
-          <View className="justify-center border-b border-hairline bg-card px-16" style={{ height: top + 68, paddingTop: top }}>
+          <View
+            className="justify-center border-b border-hairline bg-card px-16"
+            style={{ height: top + 68, paddingTop: top }}
+          >
             <Text variant="strong" numberOfLines={1} className="text-center">
               {hero.title}
             </Text>

@@ -58,7 +58,10 @@ export function TimelineCard({ subject }: { subject: Subject }): ReactNode {
       {listed && (
         <View>
           {stopsInTime(tour).map(stop => (
-            <View key={stop.window.id} className={`-mx-2 rounded-control px-2 ${stop.subject === subject ? 'bg-candleWash' : ''}`}>
+            <View
+              key={stop.window.id}
+              className={`-mx-2 rounded-control px-2 ${stop.subject === subject ? 'bg-candleWash' : ''}`}
+            >
               <WindowLink stop={stop} />
             </View>
           ))}

@@ -7,16 +7,29 @@ import { useTour } from '../../shared/useTour';
 import { useWording } from '../../shared/useWording';
 import { useVisitStore } from '../../stores/visitStore';
 
-const YEAR_LABEL_PX = 34;
-const MONTH_LABEL_PX = 26;
+const YEAR_LABEL_PX = 30;
+const MONTH_LABEL_PX = 21;
 const share = (fraction: number): DimensionValue => `${fraction * 100}%`;
 
-function AxisRow({ stretches, name }: { stretches: AxisStretch[]; name: (stretch: AxisStretch) => string }): ReactNode {
+function AxisRow({
+  stretches,
+  name,
+}: {
+  stretches: AxisStretch[];
+  name: (stretch: AxisStretch) => string;
+}): ReactNode {
   return (
     <View className="h-4">
       {stretches.map(stretch => (
-        <View key={stretch.from} className="absolute border-l border-edge pl-0.5" style={{ left: share(stretch.from) }}>
-          <Text allowFontScaling={false} className="font-strong text-[11px] leading-[16px] text-ash">
+        <View
+          key={stretch.from}
+          className="absolute border-l border-edge pl-0.5"
+          style={{ left: share(stretch.from) }}
+        >
+          <Text
+            allowFontScaling={false}
+            className="font-strong text-[10px] leading-[16px] text-ash"
+          >
             {name(stretch)}
           </Text>
         </View>
@@ -35,10 +48,12 @@ export function TimelineFigure({ current }: { current: Subject }): ReactNode {
   const { entries, years, months } = timeline;
 
   const look = (subject: Subject): string => {
-    if (subject === current) return `border-2 border-candle ${visited.has(subject) ? 'bg-candle' : 'bg-candleWash'}`;
+    if (subject === current)
+      return `border-2 border-candle ${visited.has(subject) ? 'bg-candle' : 'bg-candleWash'}`;
     return `border border-ash ${visited.has(subject) ? 'bg-chalk' : 'bg-card'}`;
   };
-  const markId = (subject: Subject): string => `mark-${subject.id}${visited.has(subject) ? '-visited' : ''}`;
+  const markId = (subject: Subject): string =>
+    `mark-${subject.id}${visited.has(subject) ? '-visited' : ''}`;
   const number = entries.findIndex(entry => entry.subject === current) + 1;
 
   return (

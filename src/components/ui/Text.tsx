@@ -13,7 +13,7 @@ const VARIANTS = {
   small: 'font-body text-sm',
   smallStrong: 'font-strong text-sm',
   fine: 'font-body text-xs',
-  caption: 'font-caption text-xl',
+  caption: 'font-caption text-[1.4rem] leading-[1.75rem]',
 } as const;
 
 const TONES: Record<Tone, string> = {

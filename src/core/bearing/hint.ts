@@ -52,5 +52,7 @@ export function createHintSteadier(): (wanted: Hint, nowMs: number) => Hint {
 /** A screen reader hears a new kind of hint, or a turn that has changed by much. */
 export function isNews(spoken: Hint | undefined, current: Hint): boolean {
   if (current.kind === 'none' || current.kind === 'checking') return false;
-  return spoken?.kind !== current.kind || Math.abs((spoken.degrees ?? 0) - (current.degrees ?? 0)) >= 30;
+  return (
+    spoken?.kind !== current.kind || Math.abs((spoken.degrees ?? 0) - (current.degrees ?? 0)) >= 30
+  );
 }

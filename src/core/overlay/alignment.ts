@@ -32,7 +32,8 @@ export function coverSize(photo: Size, frame: Size): Size {
 /** Zooming out goes a little beyond the whole photograph, whose edge never passes the middle. */
 export function nudged(from: Placement, nudge: Nudge, cover: Size, frame: Size): Placement {
   'worklet';
-  const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
+  const clamp = (value: number, low: number, high: number): number =>
+    Math.min(high, Math.max(low, value));
   const { x = 0, y = 0, scale: factor = 1, rotation = 0, pivot = { x: 0, y: 0 } } = nudge;
   if (!Number.isFinite(x + y + factor + rotation + pivot.x + pivot.y)) return from;
 

@@ -21,7 +21,11 @@ export function viewOf({ east, north, up }: Attitude, screenAngleDeg: number): V
   const inWorld = (axis: Vector): Vector => [dot(east, axis), dot(north, axis), dot(up, axis)];
   const cos = Math.cos(toRadians(screenAngleDeg));
   const sin = Math.sin(toRadians(screenAngleDeg));
-  return { right: inWorld([cos, -sin, 0]), down: inWorld([-sin, -cos, 0]), ahead: inWorld([0, 0, -1]) };
+  return {
+    right: inWorld([cos, -sin, 0]),
+    down: inWorld([-sin, -cos, 0]),
+    ahead: inWorld([0, 0, -1]),
+  };
 }
 
 /** For a device that is upright by nature and does not report its screen's angle. */
@@ -46,7 +50,8 @@ export function pinnedPlacement(pinned: View, current: View, frame: Size): Place
 
   const project = (axis: Vector): number => dot(pinned.ahead, axis) / depth;
   // How far the projection moves along `axis` for a step along the picture's own `side`.
-  const slope = (side: Vector, axis: Vector): number => dot(side, axis) - project(axis) * dot(side, current.ahead);
+  const slope = (side: Vector, axis: Vector): number =>
+    dot(side, axis) - project(axis) * dot(side, current.ahead);
   const focal = focalLengthPx(frame);
 
   return {

@@ -14,7 +14,8 @@ export const ar = bothLanguages({
     today: 'Today',
     todayView: 'The same view today',
     lineUp: 'Line up',
-    lineUpHelp: 'Two fingers move, scale and turn the photograph. Press and hold to see the street alone.',
+    lineUpHelp:
+      'Two fingers move, scale and turn the photograph. Press and hold to see the street alone.',
     pin: 'Pin to the street',
     pinned: 'Pinned to the street',
     reset: 'Reset',
@@ -92,7 +93,8 @@ export const ar = bothLanguages({
       right: 'Dreh dich um {{degrees}} Grad nach rechts',
     },
     reason: {
-      denied: 'Die App darf die Kamera nicht nutzen. Darum siehst du Damals und Heute im Vergleich.',
+      denied:
+        'Die App darf die Kamera nicht nutzen. Darum siehst du Damals und Heute im Vergleich.',
       missing: 'Es wurde keine Kamera gefunden. Darum siehst du Damals und Heute im Vergleich.',
       failed: 'Die Kamera ist nicht gestartet. Vielleicht nutzt sie gerade eine andere App.',
       far: 'Du bist weit von dieser Tour entfernt. Darum siehst du Damals und Heute im Vergleich.',

@@ -25,7 +25,9 @@ function useIsFarFromTour(): boolean {
   return useLocationStore(
     ({ fix }) =>
       fix !== undefined &&
-      stops.every(({ window }) => metresBetween(fix, window) - (fix.accuracyM ?? 0) > FAR_FROM_TOUR_M),
+      stops.every(
+        ({ window }) => metresBetween(fix, window) - (fix.accuracyM ?? 0) > FAR_FROM_TOUR_M,
+      ),
   );
 }
 
@@ -43,7 +45,9 @@ export function useCameraChoice(): CameraChoice {
   useEffect(() => {
     if (!wanted || !showing) return;
     let current = true;
-    void cameraAccess(askedInAttempt.current !== attempt).then(found => current && setAccess(found));
+    void cameraAccess(askedInAttempt.current !== attempt).then(
+      found => current && setAccess(found),
+    );
     askedInAttempt.current = attempt;
     return () => {
       current = false;

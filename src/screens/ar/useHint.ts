@@ -1,5 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { createHintSteadier, HINT_TICK_MS, hintFor, isNews, type Hint } from '../../core/bearing/hint';
+import {
+  createHintSteadier,
+  HINT_TICK_MS,
+  hintFor,
+  isNews,
+  type Hint,
+} from '../../core/bearing/hint';
 import { tickForSuccess } from '../../services/haptics';
 import { useIsShowing } from '../../shared/useIsShowing';
 import { useCompassStore } from '../../stores/compassStore';
@@ -34,7 +40,8 @@ export function useHint(photoBearingDeg: number): { shown: Hint; spoken?: Hint }
           tickForSuccess();
         }
       }
-      const toShow = hint.kind === 'facing' && nowMs - last.sinceMs >= FACING_SIGN_MS ? NO_HINT : hint;
+      const toShow =
+        hint.kind === 'facing' && nowMs - last.sinceMs >= FACING_SIGN_MS ? NO_HINT : hint;
       if (toShow !== lastShown) setShown((lastShown = toShow));
       if (isNews(said.hint, hint) && nowMs - said.atMs >= QUIET_MS) {
         said = { hint, atMs: nowMs };

@@ -1,7 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { Overlay } from '../../core/model/content';
-import { coverSize, nudged, UNMOVED, type Nudge, type Placement, type Size } from '../../core/overlay/alignment';
+import {
+  coverSize,
+  nudged,
+  UNMOVED,
+  type Nudge,
+  type Placement,
+  type Size,
+} from '../../core/overlay/alignment';
 import { likelyScreenAngle, pinnedPlacement, viewOf, type View } from '../../core/overlay/anchor';
 import { useCompassStore } from '../../stores/compassStore';
 import { usePrefsStore } from '../../stores/prefsStore';

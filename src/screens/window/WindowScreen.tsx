@@ -34,8 +34,19 @@ export function WindowScreen({ route }: ScreenProps<'Window'>): ReactNode {
       lead={<SubjectCard stop={stop} />}
       actions={
         <>
-          <Button icon={Footprints} label={t('place.navigate')} className="grow" onPress={() => navigation.navigate('Navigate', { windowId })} />
-          <Button kind="main" icon={ScanEye} label={t('place.arView')} className="grow-[2]" onPress={() => navigation.navigate('Ar', { windowId })} />
+          <Button
+            icon={Footprints}
+            label={t('place.navigate')}
+            className="grow"
+            onPress={() => navigation.navigate('Navigate', { windowId })}
+          />
+          <Button
+            kind="main"
+            icon={ScanEye}
+            label={t('place.arView')}
+            className="grow-[2]"
+            onPress={() => navigation.navigate('Ar', { windowId })}
+          />
         </>
       }
     >
@@ -43,7 +54,12 @@ export function WindowScreen({ route }: ScreenProps<'Window'>): ReactNode {
       <ThemesAndVisit stop={stop} />
       <View className="flex-row flex-wrap gap-2">
         <MediaButtons window={window} />
-        <Button icon={ListPlus} label={t('place.addToRoute')} className="grow" onPress={() => navigation.navigate('AddToRoute', { windowId })} />
+        <Button
+          icon={ListPlus}
+          label={t('place.addToRoute')}
+          className="grow"
+          onPress={() => navigation.navigate('AddToRoute', { windowId })}
+        />
       </View>
       <TimelineCard subject={stop.subject} />
     </HeroPage>

@@ -1,4 +1,9 @@
-import { Accelerometer, DeviceMotion, Magnetometer, type DeviceMotionMeasurement } from 'expo-sensors';
+import {
+  Accelerometer,
+  DeviceMotion,
+  Magnetometer,
+  type DeviceMotionMeasurement,
+} from 'expo-sensors';
 import { Platform } from 'react-native';
 import { createBearingFilter, type SensorSample } from '../../core/bearing/filter';
 import { length, scale, subtract, type Vector } from '../../core/bearing/vector';
@@ -25,7 +30,9 @@ function motionOf(event: DeviceMotionMeasurement): Motion | undefined {
   const onIos = Platform.OS === 'ios';
   return {
     t: timestamp,
-    acceleration: onIos ? scale(including, -1) : subtract(scale(vectorOf(acceleration), 2), including),
+    acceleration: onIos
+      ? scale(including, -1)
+      : subtract(scale(vectorOf(acceleration), 2), including),
     rotationRate: scale(onIos ? [gamma, beta, alpha] : [alpha, beta, gamma], toRadians(1)),
   };
 }

@@ -44,8 +44,16 @@ export function BearingHint({ photoBearingDeg }: { photoBearingDeg: number }): R
           testID="bearing-hint"
           className={`max-w-full items-center gap-2.5 rounded-[24px] border px-4 py-2.5 ${shown.kind === 'right' ? 'flex-row-reverse' : 'flex-row'} ${isTurn ? 'border-candle bg-candle' : 'border-candleLine bg-veil'}`}
         >
-          <Icon icon={ICONS[shown.kind]} size={24} colour={isTurn ? palette.night : palette.candle} />
-          <Text variant={isTurn ? 'strong' : 'smallStrong'} tone={isTurn ? 'night' : 'chalk'} className="shrink tabular-nums">
+          <Icon
+            icon={ICONS[shown.kind]}
+            size={24}
+            colour={isTurn ? palette.night : palette.candle}
+          />
+          <Text
+            variant={isTurn ? 'strong' : 'smallStrong'}
+            tone={isTurn ? 'night' : 'chalk'}
+            className="shrink tabular-nums"
+          >
             {t(`ar.hint.${shown.kind}`, { degrees: shown.degrees })}
           </Text>
         </View>

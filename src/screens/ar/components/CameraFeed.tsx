@@ -16,6 +16,11 @@ export function CameraFeed({ onFailure }: { onFailure: () => void }): ReactNode 
 
   // With no ratio, zoom or lens set, the feed is the main lens, cropped to fill.
   return (
-    <CameraView facing="back" onCameraReady={() => setReady(true)} onMountError={onFailure} style={StyleSheet.absoluteFill} />
+    <CameraView
+      facing="back"
+      onCameraReady={() => setReady(true)}
+      onMountError={onFailure}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }

@@ -40,7 +40,10 @@ export function CompareView(mode: ModeProps): ReactNode {
   const { overlay } = photos;
   const aspectRatio = overlay.width / overlay.height;
   // Both pictures should be in sight at once.
-  const maxWidth = Math.max(296, landscape ? 2 * (height - 110) * aspectRatio : (height / 2 - 110) * aspectRatio);
+  const maxWidth = Math.max(
+    296,
+    landscape ? 2 * (height - 110) * aspectRatio : (height / 2 - 110) * aspectRatio,
+  );
 
   const actions = {
     denied: { label: t('common.openSettings'), onPress: openDeviceSettings },
@@ -55,7 +58,11 @@ export function CompareView(mode: ModeProps): ReactNode {
       <ScrollView contentContainerClassName="grow justify-center">
         <View className="w-full gap-3 self-center" style={{ maxWidth }}>
           {camera.reason && (
-            <Banner icon={CameraOff} message={t(`ar.reason.${camera.reason}`)} action={actions[camera.reason]} />
+            <Banner
+              icon={CameraOff}
+              message={t(`ar.reason.${camera.reason}`)}
+              action={actions[camera.reason]}
+            />
           )}
           <GestureDetector gesture={swipeThrough(photos)} touchAction="pan-y">
             <View collapsable={false} className={`gap-2 ${landscape ? 'flex-row' : ''}`}>
@@ -68,7 +75,12 @@ export function CompareView(mode: ModeProps): ReactNode {
                 />
               </View>
               <View className={landscape ? 'flex-1' : ''}>
-                <TaggedPicture path={overlay.referenceUrl} tag={t('ar.today')} label={t('ar.todayView')} aspectRatio={aspectRatio} />
+                <TaggedPicture
+                  path={overlay.referenceUrl}
+                  tag={t('ar.today')}
+                  label={t('ar.todayView')}
+                  aspectRatio={aspectRatio}
+                />
               </View>
             </View>
           </GestureDetector>

@@ -40,12 +40,22 @@ export function LineUpPanel({ control }: { control: OverlayControl }): ReactNode
           {ROWS.map((row, index) => (
             <View key={index} className="flex-row gap-1">
               {row.map(([name, icon, nudge]) => (
-                <RoundButton key={name} icon={icon} label={t(`ar.nudge.${name}`)} onPress={() => control.nudge(nudge)} />
+                <RoundButton
+                  key={name}
+                  icon={icon}
+                  label={t(`ar.nudge.${name}`)}
+                  onPress={() => control.nudge(nudge)}
+                />
               ))}
             </View>
           ))}
         </View>
-        <Button kind="quiet" className="min-w-touch" label={t('ar.reset')} onPress={control.reset} />
+        <Button
+          kind="quiet"
+          className="min-w-touch"
+          label={t('ar.reset')}
+          onPress={control.reset}
+        />
       </View>
       <Text variant="fine" tone="ash">
         {t('ar.lineUpHelp')}

@@ -17,7 +17,10 @@ import { PhotoCaption } from './PhotoCaption';
 import { TopBar } from './TopBar';
 
 /** All that floats over the camera. Touches between the controls reach the photograph. */
-export function LiveControls({ control, ...mode }: ModeProps & { control: OverlayControl }): ReactNode {
+export function LiveControls({
+  control,
+  ...mode
+}: ModeProps & { control: OverlayControl }): ReactNode {
   const { t } = useWording();
   const { landscape, height } = useViewport();
   const padding = useSafePadding(12);
@@ -44,9 +47,19 @@ export function LiveControls({ control, ...mode }: ModeProps & { control: Overla
             </View>
           )}
           {(hasCompass || control.pinned) && (
-            <RoundButton icon={Pin} label={t('ar.pin')} on={control.pinned} onPress={control.togglePin} />
+            <RoundButton
+              icon={Pin}
+              label={t('ar.pin')}
+              on={control.pinned}
+              onPress={control.togglePin}
+            />
           )}
-          <RoundButton icon={Move} label={t('ar.lineUp')} on={liningUp} onPress={() => setLiningUp(!liningUp)} />
+          <RoundButton
+            icon={Move}
+            label={t('ar.lineUp')}
+            on={liningUp}
+            onPress={() => setLiningUp(!liningUp)}
+          />
         </View>
         <View
           className={`overflow-hidden rounded-card border border-hairline bg-veil ${landscape ? 'w-[340px]' : ''}`}

@@ -1,6 +1,5 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
 import { useOverlay } from '../useOverlay';
 import { CameraFeed } from './CameraFeed';
 import { LiveControls } from './LiveControls';
@@ -9,7 +8,7 @@ import { OverlayPhoto } from './OverlayPhoto';
 
 export function LiveView(props: ModeProps): ReactNode {
   const { photos, camera } = props;
-  const control = useOverlay(photos.overlay, useSafeAreaFrame());
+  const control = useOverlay(photos.overlay, useWindowDimensions());
   // The photograph gets the first frame to itself.
   const withControls = useDeferredValue(true, false);
 

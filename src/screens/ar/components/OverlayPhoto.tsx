@@ -14,7 +14,13 @@ function transformOf({ x, y, scale, rotation }: Placement): ViewStyle['transform
 }
 
 /** The photograph over the feed, with the gestures that work on it. */
-export function OverlayPhoto({ photos, control }: { photos: PhotoChoice; control: OverlayControl }): ReactNode {
+export function OverlayPhoto({
+  photos,
+  control,
+}: {
+  photos: PhotoChoice;
+  control: OverlayControl;
+}): ReactNode {
   const { local } = useWording();
   const { frame, cover, opacity, alignment, drift, nudge } = control;
   const held = useSharedValue(false);
@@ -34,10 +40,14 @@ export function OverlayPhoto({ photos, control }: { photos: PhotoChoice; control
       }),
     Gesture.Pinch()
       .withTestId('scale')
-      .onChange(event => nudge({ scale: event.scaleChange, pivot: fromMiddle(event.focalX, event.focalY) })),
+      .onChange(event =>
+        nudge({ scale: event.scaleChange, pivot: fromMiddle(event.focalX, event.focalY) }),
+      ),
     Gesture.Rotation()
       .withTestId('rotate')
-      .onChange(event => nudge({ rotation: event.rotationChange, pivot: fromMiddle(event.anchorX, event.anchorY) })),
+      .onChange(event =>
+        nudge({ rotation: event.rotationChange, pivot: fromMiddle(event.anchorX, event.anchorY) }),
+      ),
   );
   const hold = Gesture.LongPress()
     .withTestId('hold')

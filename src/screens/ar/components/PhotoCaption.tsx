@@ -20,7 +20,11 @@ export function PhotoCaption({ photos }: { photos: PhotoChoice }): ReactNode {
         {count > 1 && (
           <>
             <RoundButton icon={ChevronLeft} label={t('ar.previous')} onPress={() => step(-1)} />
-            <Text variant="smallStrong" aria-live="polite" accessibilityHint={t('ar.position', { number: index + 1, total: count })}>
+            <Text
+              variant="smallStrong"
+              aria-live="polite"
+              accessibilityHint={t('ar.position', { number: index + 1, total: count })}
+            >
               {index + 1}/{count}
             </Text>
             <RoundButton icon={ChevronRight} label={t('ar.next')} onPress={() => step(1)} />

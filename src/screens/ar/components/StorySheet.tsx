@@ -41,7 +41,12 @@ export function StorySheet({ stop, onClose }: { stop: Stop; onClose: () => void 
       containerStyle={{ marginHorizontal: Math.max(left, right, (width - metrics.measure) / 2) }}
     >
       <BottomSheetScrollView>
-        <View role="dialog" aria-label={t('ar.story')} className="gap-5 px-gutter" style={{ paddingBottom: bottom + 24 }}>
+        <View
+          role="dialog"
+          aria-label={t('ar.story')}
+          className="gap-5 px-gutter"
+          style={{ paddingBottom: bottom + 24 }}
+        >
           <View className="flex-row gap-3">
             <View className="flex-1">
               <SubjectHeading subject={subject} />

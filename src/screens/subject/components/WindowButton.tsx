@@ -12,12 +12,19 @@ export function WindowButton({ window, main }: { window: TimeWindow; main: boole
   const open = (): void => {
     const { routes, index } = navigation.getState();
     const beneath = routes[index - 1];
-    const cameFromIt = beneath?.name === 'Window' && (beneath.params as { windowId: string }).windowId === window.id;
+    const cameFromIt =
+      beneath?.name === 'Window' && (beneath.params as { windowId: string }).windowId === window.id;
     if (cameFromIt) navigation.goBack();
     else navigation.navigate('Window', { windowId: window.id });
   };
 
   return (
-    <Button kind={main ? 'main' : 'plain'} icon={MapPin} label={t('place.toWindow', { number: window.number })} className="grow" onPress={open} />
+    <Button
+      kind={main ? 'main' : 'plain'}
+      icon={MapPin}
+      label={t('place.toWindow', { number: window.number })}
+      className="grow"
+      onPress={open}
+    />
   );
 }

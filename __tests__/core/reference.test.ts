@@ -1,0 +1,31 @@
+import fc from 'fast-check';
+import { readReference } from '../../src/core/reference';
+
+test.each([
+  ['https://www.example.org/a?id=5', 'example.org', 'https://www.example.org/a?id=5'],
+  ['http://example.org/a, page 3', 'example.org, page 3', 'http://example.org/a'],
+  ['Archive, https://example.org (scan)', 'Archive, example.org (scan)', 'https://example.org'],
+])('%s is a link', (reference, text, url) =>
+  expect(readReference(reference)).toEqual({ text, url }),
+);
+
+test.each([
+  'City archive, file 12',
+  'javascript:alert(1)',
+  'file:///etc/hosts',
+  'tel:110',
+  '<a href="x">y</a>',
+  'https://a.example@b.example/',
+])('%s stays text', reference => expect(readReference(reference)).toEqual({ text: reference }));
+
+test('only http and https addresses are ever links', () => {
+  const piece = fc.oneof(
+    fc.string(),
+    fc.constantFrom('https://', 'javascript:', 'a.org', ' ', '/'),
+  );
+  fc.assert(
+    fc.property(fc.array(piece), pieces => {
+      expect(readReference(pieces.join('')).url ?? 'https://').toMatch(/^https?:\/\//i);
+    }),
+  );
+});
