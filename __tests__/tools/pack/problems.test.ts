@@ -114,6 +114,17 @@ test('more than 20,000 files are refused before any is opened', async () => {
   await tour.refuses(/more than its limit of 20000 files/);
 });
 
+test('recordings of more than 1 GB together are refused unread', async () => {
+  const tour = await draftTour();
+  for (let index = 0; index < 21; index++) {
+    tour.write(`media/${index}.mp3`, '');
+    fs.truncateSync(`${tour.folder}/media/${index}.mp3`, PACK_LIMITS.fileBytes);
+    const texts = { title_de: 'A', transcript_de: 'A', credit: 'A' };
+    tour.edit('tracks', index, { id: `${index}`, url_de: `${index}.mp3`, ...texts });
+  }
+  await tour.refuses(/larger than its limit of 1000 MB/);
+});
+
 test("the limit of 1 GB counts the zip's own headers", () => {
   assert.equal(packLimitProblem(1000, 999_000_000), undefined);
   assert.match(packLimitProblem(1000, 999_999_000), /larger than its limit of 1000 MB/);

@@ -7,8 +7,9 @@ import type { Asset, MediaCache, Prepared } from './cache';
 import { previewPages } from './tiff';
 
 const FORMATS = ['jpeg', 'png', 'tiff', 'webp'];
-const PICTURE = { longestSide: 2048, quality: 82 };
-const THUMBNAIL = { longestSide: 400, quality: 70 };
+const PICTURE = { longestSide: 2048, quality: 82, mozjpeg: false };
+// The slower encoder saves a quarter, and is quick enough at this size.
+const THUMBNAIL = { longestSide: 400, quality: 70, mozjpeg: true };
 // An A0 poster at 600 dpi.
 const MOST_PIXELS = 600_000_000;
 const MOST_PAGES = 500;
@@ -27,11 +28,11 @@ const open = (file: string, page = 0): Sharp =>
   sharp(file, { page, autoOrient: true, failOn: 'error', limitInputPixels: MOST_PIXELS });
 
 /** The result is sRGB and has no metadata, as sharp copies none unasked. */
-const toJpeg = (picture: Sharp, { longestSide, quality }: typeof PICTURE): Promise<Buffer> =>
+const toJpeg = (picture: Sharp, { longestSide, ...encoding }: typeof PICTURE): Promise<Buffer> =>
   picture
     .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality })
+    .jpeg(encoding)
     .toBuffer();
 
 async function withThumbnail(cache: MediaCache, files: Asset[], first: Buffer): Prepared {

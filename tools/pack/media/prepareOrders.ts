@@ -1,7 +1,8 @@
 import { availableParallelism } from 'node:os';
 import { fail } from '../../../src/core/result';
 import { makeStandIn } from '../../standIns/standIns';
-import { packLimitProblem } from '../limits';
+import { sizeOf } from '../files';
+import { fileLimitProblem, packLimitProblem } from '../limits';
 import { causeOf, quote, type Findings } from '../problems';
 import { prepareAudio } from './audio';
 import type { Media, MediaCache, Prepared } from './cache';
@@ -19,6 +20,20 @@ function treatmentOf({ slot, standIn }: MediaOrder): Treatment {
   if (slot === 'film') return 'prepareFilm';
   if (slot === 'audio') return 'prepareAudio';
   return standIn ? 'adoptPicture' : 'preparePicture';
+}
+
+/** What shows without opening a file: their number, and the size of recordings, which do not shrink. */
+function foreseenLimitProblem(orders: readonly MediaOrder[]): string | undefined {
+  const sizes = new Map<string, number>();
+  for (const { slot, files } of orders.filter(order => order.slot !== 'film')) {
+    for (const { path } of files) sizes.set(path, slot === 'audio' ? (sizeOf(path) ?? 0) : 0);
+  }
+  // A file past its own limit is reported by name.
+  const bytes = [...sizes.values()].filter(size => !fileLimitProblem(size));
+  return packLimitProblem(
+    sizes.size,
+    bytes.reduce((sum, size) => sum + size, 0),
+  );
 }
 
 /** Runs tasks in a few lanes, one after another in each. */
@@ -45,8 +60,7 @@ export async function prepareOrders(
   findings: Findings,
   onProgress: (done: number, total: number) => void,
 ): Promise<void> {
-  const zipped = orders.filter(order => order.slot !== 'film').flatMap(order => order.files);
-  let overLimit = packLimitProblem(new Set(zipped.map(file => file.path)).size, 0);
+  let overLimit = foreseenLimitProblem(orders);
   // Stand-ins take the longest, and hold no fault that a curator could mend.
   const wanted = findings.problems.length > 0 ? orders.filter(order => !order.standIn) : orders;
   const inLane = createLanes(AT_ONCE);

@@ -15,22 +15,22 @@ const releaseSchema = z.object({
   zip: z.string().regex(/^pack-\d+-[0-9a-f]+\.zip$/),
   films: z.array(z.string().regex(/^films\/[0-9a-f]+\.mp4$/)),
 });
-type Release = z.infer<typeof releaseSchema>;
+type LedgerEntry = z.infer<typeof releaseSchema>;
 
-const filesOf = ({ zip, films }: Release): string[] => [zip, ...films];
+const filesOf = ({ zip, films }: LedgerEntry): string[] => [zip, ...films];
 
 /** Newest first. */
-async function readLedger(out: string): Promise<Release[]> {
+async function readLedger(out: string): Promise<LedgerEntry[]> {
   return z.array(releaseSchema).safeParse(await readJson(path.join(out, LEDGER))).data ?? [];
 }
 
 /** Notes a release's files before they are written, so that those of a killed run go too. */
-export async function recordRelease(out: string, release: Release): Promise<void> {
+export async function recordRelease(out: string, release: LedgerEntry): Promise<void> {
   await writeJson(path.join(out, LEDGER), [release, ...(await readLedger(out))]);
 }
 
 /** Removes the zips and films of old releases, and never a file that the ledger does not list. */
-export async function removeOldReleases(out: string, current: Release): Promise<void> {
+export async function removeOldReleases(out: string, current: LedgerEntry): Promise<void> {
   const releases = await readLedger(out);
   const oldestWhole = releases.findIndex(({ zip }) => zip === current.zip) + WHOLE_RELEASES - 1;
   const kept = releases.filter((_, age) => {
