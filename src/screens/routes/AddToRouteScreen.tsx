@@ -56,7 +56,7 @@ export function AddToRouteScreen({ route }: ScreenProps<'AddToRoute'>): ReactNod
     <Screen title={t('routes.add.title')}>
       <View className="flex-row items-center gap-3">
         <StopBadge stop={stop} visited={false} />
-        <Text variant="strong" className="flex-1">
+        <Text variant="strong" className="min-w-0 flex-1">
           {local(stop.window.title)}
         </Text>
       </View>

@@ -36,10 +36,10 @@ export function OrderRow({ stop, index, isLast, lifted, onGrab, onMove }: Props)
         <StopBadge stop={stop} visited={false} />
       </View>
       <View className="flex-1 flex-row flex-wrap items-center gap-1 py-2">
-        <Text variant="smallStrong" className="shrink grow basis-[7rem] web:select-none">
+        <Text variant="smallStrong" className="max-w-full shrink grow basis-[7rem] web:select-none">
           {title}
         </Text>
-        <View className="flex-row gap-1">
+        <View className="ml-auto flex-row gap-1">
           <RoundButton
             icon={ArrowUp}
             label={t('routes.editor.moveUp', { title })}

@@ -37,7 +37,7 @@ export function RouteCard({ plan, sign, children }: Props): ReactNode {
       <View className="gap-1">
         <View className="flex-row items-center gap-2">
           {sign}
-          <Text variant="heading" aria-level={3} className="flex-1">
+          <Text variant="heading" aria-level={3} className="min-w-0 flex-1">
             {plan.name}
           </Text>
         </View>

@@ -33,6 +33,9 @@ const COLUMN: ViewStyle = {
 // transformed scroller has scrolled, and rows would then drop in the wrong place.
 const SCROLLER = Platform.select<ViewStyle>({ web: { position: 'static', transform: 'none' } });
 
+// The new order counts once the row has come to rest, which must be before a finger reaches Save.
+const QUICK_DROP = { mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-4 };
+
 interface Props {
   title: string;
   initial: RouteDraft;
@@ -98,6 +101,7 @@ export function RouteForm({ title, initial, removed }: Props): ReactNode {
         keyExtractor={stop => stop.window.id}
         initialNumToRender={stops.length}
         activationDistance={8}
+        animationConfig={QUICK_DROP}
         keyboardShouldPersistTaps="handled"
         containerStyle={{ flex: 1 }}
         style={SCROLLER}

@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { useArrival } from '../../../shared/useArrival';
 import { useDistanceTo } from '../../../shared/useDistanceTo';
 import { useLocationWatch } from '../../../shared/useLocationWatch';
+import { useViewport } from '../../../shared/useViewport';
 import { useWording } from '../../../shared/useWording';
 import type { OpenRun } from '../useRun';
 import { RemovedNotice } from './RemovedNotice';
@@ -26,6 +27,7 @@ function ArrivalWatch({ stop }: { stop: Stop }): ReactNode {
 export function RunStops({ open, current }: { open: OpenRun; current: Stop }): ReactNode {
   const navigation = useAppNavigation();
   const { t, local } = useWording();
+  const { wide } = useViewport();
   const distance = useDistanceTo(current.window);
   const { run, stops, next } = open;
   const active = run.state === 'active';
@@ -45,7 +47,7 @@ export function RunStops({ open, current }: { open: OpenRun; current: Stop }): R
           {t('routes.run.current')}
         </Text>
         <StopRow
-          withPicture
+          withPicture={wide}
           stop={current}
           details={[
             local(current.window.placeNow),

@@ -8,7 +8,6 @@ import { newId } from '../../../services/ids';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { useWording } from '../../../shared/useWording';
 import { saveRoute } from '../../../stores/routeStore';
-import { showToast } from '../../../stores/toastStore';
 import { useSingleTap } from '../useSingleTap';
 import { RouteCard } from './RouteCard';
 
@@ -22,7 +21,6 @@ export function ThemeRouteCard({ theme }: { theme: Theme }): ReactNode {
     const id = newId();
     const name = nameOfCopy(plan.name, t('routes.copySuffix'));
     if (!(await saveRoute({ id, name, windowIds: plan.windowIds }))) return;
-    showToast('routes.saved', { name });
     navigation.navigate('RouteEditor', { routeId: id });
   };
 

@@ -5,17 +5,24 @@ import { Button } from '../../../components/ui/Button';
 import { RoundButton } from '../../../components/ui/RoundButton';
 import type { UserRoute } from '../../../core/model/routes';
 import { planOfUserRoute } from '../../../core/routes/plans';
+import { followRoute } from '../../../core/routes/run';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
+import { useTour } from '../../../shared/useTour';
 import { useWording } from '../../../shared/useWording';
 import { ask } from '../../../stores/dialogStore';
 import { deleteRoute } from '../../../stores/routeStore';
+import { changeRun } from '../../../stores/runStore';
 import { useSingleTap } from '../useSingleTap';
+import { useStartRoute } from '../useStartRoute';
 import { RouteCard } from './RouteCard';
 
 export function UserRouteCard({ route }: { route: UserRoute }): ReactNode {
   const navigation = useAppNavigation();
   const { t } = useWording();
+  const tour = useTour();
   const { once } = useSingleTap();
+  const { isUnderWay } = useStartRoute();
+  const plan = planOfUserRoute(route);
 
   const remove = async (): Promise<void> => {
     const confirmed = await ask({
@@ -25,11 +32,14 @@ export function UserRouteCard({ route }: { route: UserRoute }): ReactNode {
       cancelLabel: t('common.cancel'),
       destructive: true,
     });
-    if (confirmed) await deleteRoute(route.id);
+    if (!confirmed) return;
+    // A run of this route goes on without it, so it first takes in the route's last edits.
+    if (isUnderWay(plan) && !(await changeRun(run => followRoute(run, plan, tour)))) return;
+    await deleteRoute(route.id);
   };
 
   return (
-    <RouteCard plan={planOfUserRoute(route)}>
+    <RouteCard plan={plan}>
       <Button
         className="grow"
         icon={Pencil}

@@ -1,0 +1,89 @@
+import fc from 'fast-check';
+import { stopsOfRoute } from '../../../src/core/routes/plans';
+import { beginRun, followRoute, leaveStop, progressOf } from '../../../src/core/routes/run';
+
+const ALL = [...'abcdefgh'];
+const tourOf = ids => ({ stopById: new Map(ids.map(id => [id, { window: { id } }])) });
+const planOf = windowIds => ({ routeId: 'walk', kind: 'user', name: 'Walk', windowIds });
+const currentOf = (run, tour) => progressOf(run, tour).current?.window.id;
+const whole = tourOf(ALL);
+
+const routes = fc.shuffledSubarray(ALL, { minLength: 2 });
+const packs = fc.subarray(ALL);
+const runs = fc
+  .tuple(routes, fc.nat())
+  .map(([ids, steps]) => ({ ...beginRun(planOf(ids)), index: steps % ids.length }));
+
+function walkToEnd(run, tour) {
+  const walked = [];
+  for (let id; (id = currentOf(run, tour)); run = leaveStop(run, id, tour)) {
+    walked.push({ id, position: progressOf(run, tour).position });
+  }
+  return walked;
+}
+
+test('a route shows the stops that the pack has, and is invalid under two', () => {
+  fc.assert(
+    fc.property(routes, packs, (ids, pack) => {
+      const kept = ids.filter(id => pack.includes(id));
+      expect(stopsOfRoute(tourOf(pack), ids)).toEqual({
+        stops: kept.map(id => ({ window: { id } })),
+        removed: ids.length - kept.length,
+        valid: kept.length > 1,
+      });
+    }),
+  );
+});
+
+test('a run passes each stop that the pack has once, in order, and ends', () => {
+  fc.assert(
+    fc.property(routes, packs, (ids, pack) => {
+      expect(walkToEnd(beginRun(planOf(ids)), tourOf(pack))).toEqual(
+        ids.filter(id => pack.includes(id)).map((id, index) => ({ id, position: index + 1 })),
+      );
+    }),
+  );
+});
+
+test('after any edit the run is at the same stop, with the rest of the new route ahead', () => {
+  fc.assert(
+    fc.property(runs, routes, (run, edited) => {
+      const reached = run.windowIds.slice(0, run.index + 1);
+      const followed = followRoute(run, planOf(edited), whole);
+      expect(progressOf(followed, whole).position).toBe(run.index + 1);
+      expect(walkToEnd(followed, whole).map(step => step.id)).toEqual([
+        run.windowIds[run.index],
+        ...edited.filter(id => !reached.includes(id)),
+      ]);
+    }),
+  );
+});
+
+test('a new pack moves the run on only if it lacks the current stop', () => {
+  fc.assert(
+    fc.property(runs, packs, (run, pack) => {
+      const tour = tourOf(pack);
+      expect(currentOf(followRoute(run, planOf(run.windowIds), tour), tour)).toBe(
+        run.windowIds.slice(run.index).find(id => pack.includes(id)),
+      );
+    }),
+  );
+});
+
+test('leaving a stop twice is one step, and a paused run takes none', () => {
+  fc.assert(
+    fc.property(runs, run => {
+      const stop = currentOf(run, whole);
+      const left = leaveStop(run, stop, whole);
+      expect(leaveStop(left, stop, whole)).toEqual(left);
+      const paused = { ...run, state: 'paused' };
+      expect(leaveStop(paused, stop, whole)).toEqual(paused);
+    }),
+  );
+});
+
+test('a finished run stays finished when its route grows', () => {
+  const finished = leaveStop({ ...beginRun(planOf(['a', 'b'])), index: 1 }, 'b', whole);
+  expect(finished).toMatchObject({ index: 1, state: 'finished' });
+  expect(followRoute(finished, planOf(['a', 'b', 'c']), whole)).toEqual(finished);
+});

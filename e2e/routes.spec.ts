@@ -1,0 +1,190 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+import { button, openApp, shownText } from './support/app';
+
+const nameField = (page: Page) => page.getByRole('textbox', { name: 'Name' });
+const handles = (page: Page) => page.getByTestId(/^handle-/);
+/** The numbers of the windows in the editor, from the top. */
+const expectOrder = (page: Page, numbers: number[]) =>
+  expect(handles(page)).toHaveText(numbers.map(String));
+
+async function choose(page: Page, numbers: number[]) {
+  for (const number of numbers) {
+    await page.getByRole('checkbox', { name: new RegExp(`^Window ${number},`) }).click();
+  }
+}
+
+async function beginRoute(page: Page, name: string, numbers: number[]) {
+  await button(page, 'New route').click();
+  await nameField(page).fill(name);
+  await choose(page, numbers);
+}
+
+async function pointerOf(page: Page, kind: 'mouse' | 'touch') {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  return kind === 'touch'
+    ? {
+        down: (x, y) => touch('touchStart', { x, y }),
+        move: (x, y) => touch('touchMove', { x, y }),
+        up: () => touch('touchEnd'),
+      }
+    : {
+        down: (x, y) => page.mouse.move(x, y).then(() => page.mouse.down()),
+        move: (x, y) => page.mouse.move(x, y),
+        up: () => page.mouse.up(),
+      };
+}
+
+async function slide(page: Page, kind, x: number, fromY: number, toY: number) {
+  const pointer = await pointerOf(page, kind);
+  await pointer.down(x, fromY);
+  for (let step = 1; step <= 16; step++) {
+    await pointer.move(x, fromY + ((toY - fromY) * step) / 16);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await pointer.up();
+}
+
+async function dragRow(page: Page, kind, from: number, to: number) {
+  // After a change, the list readies itself for a new drag when the page is idle.
+  await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
+  const start = await handles(page).nth(from).boundingBox();
+  const end = await handles(page).nth(to).boundingBox();
+  const middle = box => box.y + box.height / 2;
+  await slide(page, kind, start.x + start.width / 2, middle(start), middle(end));
+}
+
+async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+}
+
+test.beforeEach(({ page }) => openApp(page, '/routes'));
+
+test('acceptance 7: a new route is listed with its three stops and a length', async ({ page }) => {
+  await beginRoute(page, 'School walk', [1, 2, 3]);
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Put in order' }).click();
+  await dragRow(page, 'touch', 2, 0);
+  await expectOrder(page, [3, 1, 2]);
+  await button(page, /^Move down/)
+    .nth(1)
+    .press('Enter');
+  await expectOrder(page, [3, 2, 1]);
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: 'School walk' })).toBeVisible();
+  await page.reload();
+  await expect(shownText(page, /^3 stops · [\d.]+ k?m \(estimate\)$/)).toBeVisible();
+  await button(page, 'Show stops: School walk').click();
+  await expect(button(page, /^Window \d+,/)).toHaveText([/^3/, /^2/, /^1/]);
+  await expectAccessible(page);
+});
+
+for (const kind of ['mouse', 'touch']) {
+  test(`dragging by ${kind} orders a list that has scrolled`, async ({ page }) => {
+    const numbers = Array.from({ length: 16 }, (_, index) => index + 1);
+    await beginRoute(page, 'Long', numbers);
+    await page.getByRole('radio', { name: 'Put in order' }).click();
+    await expect(handles(page).last()).not.toBeInViewport();
+    await expect(async () => {
+      if (kind === 'touch') await slide(page, kind, 180, 700, 100);
+      else await handles(page).last().scrollIntoViewIfNeeded();
+      await expect(handles(page).last()).toBeInViewport({ ratio: 1, timeout: 1000 });
+    }).toPass();
+    await handles(page).nth(14).hover();
+
+    await dragRow(page, kind, 14, 11);
+    await expectOrder(page, [...numbers.slice(0, 11), 15, 12, 13, 14, 16]);
+    await dragRow(page, kind, 12, 14);
+    await expectOrder(page, [...numbers.slice(0, 11), 15, 13, 14, 12, 16]);
+    await dragRow(page, kind, 12, 9);
+    await expectOrder(page, [...numbers.slice(0, 9), 13, 10, 11, 15, 14, 12, 16]);
+  });
+}
+
+test('acceptance 8: saving one window is blocked with a message', async ({ page }) => {
+  await beginRoute(page, 'Too short', [1]);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Choose at least 2 windows.');
+  await expect(nameField(page)).toHaveValue('Too short');
+
+  await nameField(page).fill(' ');
+  await choose(page, [25]);
+  await button(page, 'Save').click();
+  await expect(shownText(page, 'Give the route a name.')).toBeInViewport();
+});
+
+test('acceptance 9: an edited route is deleted, and nothing else changes', async ({ page }) => {
+  const records = () =>
+    page.evaluate(() =>
+      Object.entries(localStorage)
+        .sort()
+        .map(([key, text]) => [key, JSON.parse(text)]),
+    );
+  await beginRoute(page, 'Other', [4, 5]);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit: Other')).toBeVisible();
+  const before = await records();
+
+  await beginRoute(page, 'Walk', [1, 2]);
+  await button(page, 'Save').click();
+  await button(page, 'Edit: Walk').click();
+  const name = '<b>Größe</b> {{name}} 🕯️';
+  await nameField(page).fill(name);
+  await button(page, 'Save').click();
+  await button(page, `Delete: ${name}`).click();
+  await expect(shownText(page, `Delete “${name}”?`)).toBeVisible();
+  await button(page, 'Delete').click();
+  await expect(button(page, /^Edit: /)).toHaveCount(1);
+  expect(await records()).toEqual(before);
+});
+
+test("the browser's Back and Reload ask before changes are lost", async ({ page }) => {
+  await beginRoute(page, 'Unsaved', [1]);
+  await page.evaluate(() => history.back());
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL(/\/routes\/edit$/);
+
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+  await expect(nameField(page)).toHaveValue('Unsaved');
+
+  await page.evaluate(() => history.back());
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL(/\/routes$/);
+  await expect(button(page, 'New route')).toBeVisible();
+});
+
+test('acceptance 12: a theme route starts at its first stop, and Next advances', async ({
+  page,
+}) => {
+  const stops = button(page, /^Window \d+,/);
+  await button(page, 'Show stops: Propaganda and Protest').click();
+  const labels = await stops.evaluateAll(rows => rows.map(row => row.ariaLabel));
+  const expectStop = async position => {
+    await expect(shownText(page, `${position}/${labels.length}`)).toBeVisible();
+    expect(await stops.first().getAttribute('aria-label')).toContain(labels[position - 1]);
+  };
+
+  await button(page, 'Start: Propaganda and Protest').click();
+  await expect(button(page, 'Next')).toBeVisible();
+  await expectStop(1);
+  await expectAccessible(page);
+  await button(page, 'Next').dblclick();
+  await expect(button(page, 'Next')).toBeEnabled();
+  await expectStop(2);
+
+  await button(page, 'Pause').click();
+  await expect(button(page, 'Resume')).toBeVisible();
+  await openApp(page, '/routes');
+  await button(page, 'Resume').click();
+  await expect(button(page, 'Next')).toBeVisible();
+  await expectStop(2);
+  await button(page, 'Navigate').click();
+  await expect(page).toHaveURL(/\/window\/[^/]+\/navigate$/);
+});
