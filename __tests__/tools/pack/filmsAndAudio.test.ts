@@ -38,7 +38,14 @@ test('a local film is measured and lies beside the zip, without its GPS position
 
 const changed = (film, from, to) =>
   Buffer.from(film.toString('latin1').replaceAll(from, to), 'latin1');
+const sound = objectType =>
+  track(
+    'soun',
+    'mp4a',
+    box('esds', Buffer.from(`0000000003808080250002000480808017${objectType}15`, 'hex')),
+  );
 const UNFIT_FILMS = {
+  'plays \\(mp3': film => addToMovie(film, sound('6b')),
   'is not an MP4 film': () => Buffer.from('RIFF....AVI LIST'),
   'is cut off': film => film.subarray(0, -20),
   'is a QuickTime film': film => changed(film, /ftyp..../g, 'ftypqt  '),
@@ -53,6 +60,11 @@ for (const [cause, spoil] of Object.entries(UNFIT_FILMS)) {
     await tour.refuses(new RegExp(`^sources.csv, row 2, column mediaUrls: .*${cause}.*H.264`));
   });
 }
+
+test('a film with AAC sound is taken', async () => {
+  const tour = await tourWithFilm({}, addToMovie(await greyFilm(), sound('40')));
+  assert.equal((await tour.publish()).content.sources[0].durationSec, 3);
+});
 
 const HOSTED = {
   mediaUrls: 'https://example.org/films/a,b.mp4',

@@ -26,8 +26,11 @@ export function addToMovie(film, ...boxes) {
   return Buffer.concat([film.subarray(0, start), box('moov', content, ...boxes)]);
 }
 
-export function track(kind, codec) {
-  const samples = box('stbl', box('stsd', uint32(0), uint32(1), box(codec, Buffer.alloc(28))));
+export function track(kind, codec, ...settings) {
+  const samples = box(
+    'stbl',
+    box('stsd', uint32(0), uint32(1), box(codec, Buffer.alloc(28), ...settings)),
+  );
   const handler = box('hdlr', Buffer.alloc(8), kind, Buffer.alloc(13));
   return box('trak', box('mdia', handler, box('minf', samples)));
 }

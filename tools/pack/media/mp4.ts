@@ -31,6 +31,8 @@ const FOR_PLAYING =
     ' ',
   );
 const VISUAL_ENTRY_BYTES = 78;
+// MP3 sound bears AAC's name, "mp4a"; only the object type in its descriptor tells them apart.
+const MP3_DESCRIPTOR = /esds.{4}\x03[\x80-\xff]*.{4}\x04[\x80-\xff]*.[\x69\x6b]/s;
 const ZEROS = Buffer.alloc(1 << 16);
 
 class Damaged extends Error {}
@@ -68,6 +70,8 @@ function parseMp4(descriptor: number): Mp4 {
     const kind = name(descend(track, 'mdia', 'hdlr').body + 8);
     const [entry] = boxesIn(descend(track, 'mdia', 'minf', 'stbl', 'stsd'), 8);
     if (!entry) throw new Damaged();
+    if (MP3_DESCRIPTOR.test(read(entry.body, 128).toString('latin1')))
+      return { kind, codec: 'mp3' };
     if (!entry.type.startsWith('avc')) return { kind, codec: entry.type };
     const settings = descend({ ...entry, body: entry.body + VISUAL_ENTRY_BYTES }, 'avcC');
     return { kind, codec: entry.type, profile: read(settings.body + 1, 1).readUInt8() };
