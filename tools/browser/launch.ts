@@ -1,6 +1,7 @@
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { delimiter, join, resolve } from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
+import { writeCameraFeed } from './cameraFeed';
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const APPLICATIONS = [
@@ -19,21 +20,10 @@ export function findBrowser(): string | undefined {
 
 /** A camera feed of pure green, a colour that no picture in the app has. */
 function greenFeed(): string {
-  const file = resolve('.cache/green-feed.y4m');
-  if (!existsSync(file)) {
-    const pixels = 320 * 240;
-    const planes = [
-      Buffer.alloc(pixels, 145),
-      Buffer.alloc(pixels / 4, 54),
-      Buffer.alloc(pixels / 4, 34),
-    ];
-    mkdirSync('.cache', { recursive: true });
-    writeFileSync(
-      file,
-      Buffer.concat([Buffer.from('YUV4MPEG2 W320 H240 F10:1 C420\nFRAME\n'), ...planes]),
-    );
-  }
-  return file;
+  // Every test worker loads this, and must not rewrite a file that another's browser is playing.
+  const written = resolve('.cache/green.y4m');
+  if (existsSync(written)) return written;
+  return writeCameraFeed('green', Buffer.alloc(3 * 320 * 240, Buffer.from([0, 255, 0])), 320, 240);
 }
 
 /** A browser with a fake camera that can reach this machine alone. */

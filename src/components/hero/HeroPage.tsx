@@ -85,7 +85,7 @@ export function HeroPage({ lead, actions, children, ...hero }: Props): ReactNode
             className="justify-center border-b border-hairline bg-card px-16"
             style={{ height: top + 68, paddingTop: top }}
           >
-            <Text variant="strong" numberOfLines={1} className="text-center">
+            <Text variant="floating" numberOfLines={1} className="text-center">
               {hero.title}
             </Text>
           </View>

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import type { Tone } from '../../core/tokens';
 
-// Titles are large already and grow by a third at most; all other text follows the user's size.
 const VARIANTS = {
   title:
-    'font-display text-[26px] leading-[32px] web:text-[min(1.625rem,8.2vw,34px)] web:leading-tight',
+    'font-display text-[22px] leading-[30px] native:min-[360px]:text-[26px] web:text-[min(1.625rem,6.9vmin,34px)] web:leading-tight',
   heading: 'font-label text-[18px] leading-[24px] web:text-[min(1.125rem,24px)] web:leading-snug',
   label: 'font-label text-xs uppercase tracking-[0.8px]',
   body: 'font-body text-base',
@@ -13,6 +12,9 @@ const VARIANTS = {
   small: 'font-body text-sm',
   smallStrong: 'font-strong text-sm',
   fine: 'font-body text-xs',
+  floating: 'font-strong text-[14px] leading-[20px] web:text-[min(0.875rem,18px)] web:leading-snug',
+  floatingFine:
+    'font-body text-[12px] leading-[16px] web:text-[min(0.75rem,16px)] web:leading-snug',
   caption: 'font-caption text-[1.4rem] leading-[1.75rem]',
 } as const;
 
@@ -36,11 +38,13 @@ export function Text({
   ...props
 }: Props): ReactNode {
   const isTitle = variant === 'title' || variant === 'heading';
+  // Titles are large already, and text that floats over a picture must leave it in sight.
+  const growsByAThird = isTitle || variant.startsWith('floating');
   return (
     <NativeText
       role={isTitle ? 'heading' : undefined}
       aria-level={variant === 'heading' ? 2 : undefined}
-      maxFontSizeMultiplier={isTitle ? 1.33 : 2}
+      maxFontSizeMultiplier={growsByAThird ? 1.33 : 2}
       android_hyphenationFrequency="normal"
       className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       {...props}

@@ -26,7 +26,7 @@ function TaggedPicture({ path, tag, label, aspectRatio }: PictureProps): ReactNo
     <View className="overflow-hidden rounded-card border border-hairline">
       <PackImage path={path} label={label} contentFit="contain" style={{ aspectRatio }} />
       <View className="absolute left-2 top-2 rounded-control bg-veil px-3 py-1.5">
-        <Text variant="label">{tag}</Text>
+        <Text variant="floating">{tag}</Text>
       </View>
     </View>
   );
@@ -42,7 +42,7 @@ export function CompareView(mode: ModeProps): ReactNode {
   // Both pictures should be in sight at once.
   const maxWidth = Math.max(
     296,
-    landscape ? 2 * (height - 110) * aspectRatio : (height / 2 - 110) * aspectRatio,
+    landscape ? 2 * (height - 150) * aspectRatio : (height / 2 - 110) * aspectRatio,
   );
 
   const actions = {

@@ -4,11 +4,11 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
 import { RoundButton } from '../../../components/ui/RoundButton';
 import { Text } from '../../../components/ui/Text';
 import { toRadians } from '../../../core/geo';
@@ -50,12 +50,7 @@ export function LineUpPanel({ control }: { control: OverlayControl }): ReactNode
             </View>
           ))}
         </View>
-        <Button
-          kind="quiet"
-          className="min-w-touch"
-          label={t('ar.reset')}
-          onPress={control.reset}
-        />
+        <RoundButton icon={Undo2} label={t('ar.reset')} onPress={control.reset} />
       </View>
       <Text variant="fine" tone="ash">
         {t('ar.lineUpHelp')}

@@ -41,7 +41,7 @@ export function LiveControls({
         <View pointerEvents="box-none" className="shrink flex-row items-center justify-end gap-2">
           {control.pinned && (
             <View className="shrink rounded-control bg-veil px-3 py-1.5">
-              <Text variant="smallStrong" tone="candle">
+              <Text variant="floating" tone="candle">
                 {t('ar.pinned')}
               </Text>
             </View>

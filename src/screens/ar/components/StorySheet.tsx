@@ -17,7 +17,8 @@ const SNAP_POINTS = ['62%', '92%'];
 export function StorySheet({ stop, onClose }: { stop: Stop; onClose: () => void }): ReactNode {
   const { t } = useWording();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const { width } = useViewport();
+  const { width, height } = useViewport();
+  const isLow = height < 500;
   const { subject, window } = stop;
 
   useEffect(() => {
@@ -33,12 +34,15 @@ export function StorySheet({ stop, onClose }: { stop: Stop; onClose: () => void 
     <BottomSheet
       {...sheetLook}
       accessible={false}
+      index={isLow ? 1 : 0}
       snapPoints={SNAP_POINTS}
       topInset={top}
       enableDynamicSizing={false}
       enablePanDownToClose
       onClose={onClose}
-      containerStyle={{ marginHorizontal: Math.max(left, right, (width - metrics.measure) / 2) }}
+      containerStyle={{
+        marginHorizontal: Math.max(left, right, isLow ? 0 : (width - metrics.measure) / 2),
+      }}
     >
       <BottomSheetScrollView>
         <View

@@ -25,10 +25,10 @@ export function TopBar({ stop, camera, onStory }: ModeProps): ReactNode {
       >
         <Icon icon={BookOpen} size={18} colour={palette.candle} />
         <View className="shrink">
-          <Text variant="smallStrong" numberOfLines={1}>
+          <Text variant="floating" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="fine" tone="candle" numberOfLines={1}>
+          <Text variant="floatingFine" tone="candle">
             {kindAndDate(stop.subject)}
           </Text>
         </View>
