@@ -33,7 +33,7 @@ export const useLocationStore = create<LocationState>(() => ({
 
 const { getState, setState } = useLocationStore;
 
-const isGranted = (access: LocationAccess): boolean =>
+export const isGranted = (access: LocationAccess): boolean =>
   access === 'precise' || access === 'approximate';
 
 let holders = 0;

@@ -1,6 +1,44 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../components/Screen';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SidePanel, useHasSidePanel } from '../../components/map/SidePanel';
+import { TourMap } from '../../components/map/TourMap';
+import { useLocationWatch } from '../../shared/useLocationWatch';
+import { useTour } from '../../shared/useTour';
+import { useWording } from '../../shared/useWording';
+import { Legend } from './components/Legend';
+import { MapHeader } from './components/MapHeader';
+import { NearbyPanel } from './components/NearbyPanel';
+import { NearbySheet, PEEK_HEIGHT } from './components/NearbySheet';
 
 export function MapScreen(): ReactNode {
-  return <Screen title="Map">{null}</Screen>;
+  const { t } = useWording();
+  const { stops } = useTour();
+  const { top, left, right } = useSafeAreaInsets();
+  const hasSidePanel = useHasSidePanel();
+  const [headerHeight, setHeaderHeight] = useState(top);
+  const [peekHeight, setPeekHeight] = useState(PEEK_HEIGHT);
+  const windows = useMemo(() => stops.map(stop => stop.window), [stops]);
+  useLocationWatch({ prompt: true });
+
+  const covered = hasSidePanel
+    ? { top, left: 0, right, bottom: 0 }
+    : { top: headerHeight, left, right, bottom: 0 };
+
+  return (
+    <View className="flex-1 flex-row overflow-hidden bg-night web:overflow-clip">
+      {hasSidePanel && (
+        <SidePanel>
+          <NearbyPanel />
+        </SidePanel>
+      )}
+      {/* The map ends at the closed sheet, which would otherwise hide its maker's credit. */}
+      <View className="flex-1" style={{ marginBottom: hasSidePanel ? 0 : peekHeight }}>
+        <TourMap stops={stops} focus={windows} focusLabel={t('map.wholeTour')} covered={covered} />
+        {!hasSidePanel && <MapHeader onHeight={setHeaderHeight} />}
+        <Legend />
+      </View>
+      {!hasSidePanel && <NearbySheet peekHeight={peekHeight} onPeekHeight={setPeekHeight} />}
+    </View>
+  );
 }

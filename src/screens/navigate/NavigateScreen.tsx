@@ -1,6 +1,58 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../components/Screen';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackButton } from '../../components/BackButton';
+import { SidePanel, useHasSidePanel } from '../../components/map/SidePanel';
+import { NotFound } from '../../components/NotFound';
+import type { Stop } from '../../core/tour';
+import type { ScreenProps } from '../../shared/useAppNavigation';
+import { useArrival } from '../../shared/useArrival';
+import { useLocationWatch } from '../../shared/useLocationWatch';
+import { useTour } from '../../shared/useTour';
+import { useWalk } from '../../shared/useWalk';
+import { useLocationStore } from '../../stores/locationStore';
+import { useScreenAwake } from './components/useScreenAwake';
+import { WayMap } from './components/WayMap';
+import { WayPanel } from './components/WayPanel';
 
-export function NavigateScreen(): ReactNode {
-  return <Screen title="Navigate">{null}</Screen>;
+function Navigate({ stop }: { stop: Stop }): ReactNode {
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const hasSidePanel = useHasSidePanel();
+  const fix = useLocationStore(state => state.fix);
+  const walk = useWalk(fix ? [fix, stop.window] : []);
+  useLocationWatch({ prompt: true });
+  useArrival(stop);
+  useScreenAwake();
+
+  const panel = <WayPanel stop={stop} position={fix} walk={walk} />;
+  const covered = hasSidePanel
+    ? { top, left: 0, right, bottom }
+    : { top: top + 56, left, right, bottom: 0 };
+
+  return (
+    <View className={`flex-1 bg-night ${hasSidePanel ? 'flex-row' : ''}`}>
+      {hasSidePanel && (
+        <SidePanel>
+          <View className="px-gutter pt-3">
+            <BackButton />
+          </View>
+          {panel}
+        </SidePanel>
+      )}
+      {!hasSidePanel && (
+        <View className="absolute z-10" style={{ top: top + 12, left: left + 20 }}>
+          <BackButton />
+        </View>
+      )}
+      <WayMap stop={stop} position={fix} way={fix && walk.path} covered={covered} />
+      {!hasSidePanel && (
+        <View className="max-h-[46%] border-t border-candleLine bg-card">{panel}</View>
+      )}
+    </View>
+  );
+}
+
+export function NavigateScreen({ route }: ScreenProps<'Navigate'>): ReactNode {
+  const stop = useTour().stopById.get(route.params.windowId);
+  return stop ? <Navigate key={stop.window.id} stop={stop} /> : <NotFound />;
 }

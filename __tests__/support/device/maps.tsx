@@ -1,0 +1,79 @@
+import { Component, createElement } from 'react';
+import { Platform, View } from 'react-native';
+
+const defaults = () => ({
+  /** Whether the Android build was given a Google key. */
+  hasAndroidKey: false,
+  /** The mounted map's props, and the region that it shows. */
+  props: undefined,
+  region: undefined,
+  /** Set it to false before the launch to keep the map loading until `finishLoading()`. */
+  loadsAtOnce: true,
+  finishLoading: () => {},
+  keptAwakeBy: new Set<string>(),
+  refusesWakeLock: false,
+});
+
+/** The device's own map, and the wake lock that goes with following one. */
+export const maps = defaults();
+
+class MapView extends Component<any, { isReady: boolean }> {
+  state = { isReady: maps.loadsAtOnce };
+
+  componentDidMount() {
+    if (Platform.OS === 'android' && !maps.hasAndroidKey) throw new Error('API key not found');
+    maps.region = this.props.initialRegion;
+    maps.finishLoading = () => this.setState({ isReady: true }, this.props.onMapReady);
+    if (this.state.isReady) this.props.onMapReady?.();
+  }
+
+  animateToRegion(region) {
+    if (!this.state.isReady) return;
+    maps.region = region;
+    this.props.onRegionChangeComplete?.(region, { isGesture: false });
+  }
+
+  render() {
+    maps.props = this.props;
+    return createElement(View, { testID: 'device-map' }, this.state.isReady && this.props.children);
+  }
+}
+
+const feature = (testID: string) =>
+  function Feature(props) {
+    return createElement(View, { testID, ...props });
+  };
+
+const mockMaps = maps;
+const mockLibrary = {
+  __esModule: true,
+  default: MapView,
+  Marker: feature('marker'),
+  Polyline: feature('polyline'),
+  Circle: feature('circle'),
+};
+
+jest.mock('react-native-maps', () => mockLibrary);
+
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake() {},
+  async activateKeepAwakeAsync(tag) {
+    if (mockMaps.refusesWakeLock) throw new Error('Wake Lock permission request denied');
+    mockMaps.keptAwakeBy.add(tag);
+  },
+  async deactivateKeepAwake(tag) {
+    if (!mockMaps.keptAwakeBy.delete(tag)) throw new Error('The wake lock has not activated yet');
+  },
+}));
+
+beforeEach(() => {
+  Object.assign(maps, defaults());
+  const Constants = require('expo-constants').default;
+  const extra = {
+    get hasAndroidMapKey() {
+      return maps.hasAndroidKey;
+    },
+  };
+  const value = { ...Constants.expoConfig, extra };
+  Object.defineProperty(Constants, 'expoConfig', { value, configurable: true, writable: true });
+});

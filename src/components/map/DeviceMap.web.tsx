@@ -1,0 +1,4 @@
+// react-native-maps has no web side.
+export const hasDeviceMap = (): boolean => false;
+
+export const DeviceMap = (): null => null;

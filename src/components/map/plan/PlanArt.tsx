@@ -1,0 +1,92 @@
+import { memo, type ReactNode } from 'react';
+import { Circle, G, Path, Text } from 'react-native-svg';
+import { drawPlan, onSheet, pathData, type Sheet } from '../../../core/map/drawing';
+import { inks } from '../../../core/map/inks';
+import { LABEL_SIZE, placeLabels, type Label } from '../../../core/map/labels';
+import type { Pin } from '../../../core/map/pins';
+import type { Plan } from '../../../core/map/plan';
+import type { Point } from '../../../core/map/plane';
+import type { PlanLayer } from '../../../core/model/streetPlan';
+import { palette, typefaces } from '../../../core/tokens';
+
+const NAME_INKS: Partial<Record<PlanLayer, string>> = {
+  landmark: inks.landmark,
+  water: inks.waterName,
+  green: inks.greenName,
+};
+const ROUNDED = { strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+
+interface Props {
+  plan: Plan;
+  sheet: Sheet;
+  pins: Pin[];
+}
+
+export const Streets = memo(function Streets({ plan, sheet }: Omit<Props, 'pins'>): ReactNode {
+  return drawPlan(plan, sheet).map((stroke, index) => (
+    <Path key={index} {...ROUNDED} {...stroke} />
+  ));
+});
+
+function NameText({ text, layer, x, y, angleDeg, mark }: Label): ReactNode {
+  const fontSize = mark ? LABEL_SIZE.landmark : LABEL_SIZE.other;
+  const fill = NAME_INKS[layer] ?? palette.ash;
+  const lettering = {
+    transform: `translate(${x} ${y}) rotate(${angleDeg}) translate(0 ${fontSize * 0.33})`,
+    fontSize,
+    fontFamily: mark ? typefaces.caption : typefaces.body,
+    textAnchor: 'middle',
+  } as const;
+  return (
+    <>
+      {mark && (
+        <Circle cx={mark.x} cy={mark.y} r={3} fill={inks.ground} stroke={fill} strokeWidth={1.25} />
+      )}
+      <Text
+        {...lettering}
+        {...ROUNDED}
+        fill={inks.ground}
+        stroke={inks.ground}
+        strokeWidth={3}
+        opacity={0.75}
+      >
+        {text}
+      </Text>
+      <Text {...lettering} fill={fill}>
+        {text}
+      </Text>
+    </>
+  );
+}
+
+export const Names = memo(function Names({ plan, sheet, pins }: Props): ReactNode {
+  const taken = pins.map(pin => pin.at);
+  return placeLabels(plan.names, sheet, taken).map((label, index) => (
+    <NameText key={index} {...label} />
+  ));
+});
+
+export const Leaders = memo(function Leaders({ sheet, pins }: Omit<Props, 'plan'>): ReactNode {
+  return pins
+    .filter(pin => pin.hasLeader)
+    .map(({ stop, spot, at }) => {
+      const { colour } = stop.themes[0];
+      const { x, y } = onSheet(spot, sheet);
+      return (
+        <G key={stop.window.id}>
+          <Path d={pathData([at, spot], sheet)} stroke={colour} strokeWidth={1} />
+          <Circle cx={x} cy={y} r={3} fill={colour} stroke={inks.ground} strokeWidth={1} />
+        </G>
+      );
+    });
+});
+
+export function Way({ way, sheet }: { way: Point[]; sheet: Sheet }): ReactNode {
+  const line = { d: pathData(way, sheet), fill: 'none', ...ROUNDED };
+  return (
+    <>
+      <Path {...line} stroke={palette.candleLine} strokeWidth={10} />
+      <Path {...line} testID="way" stroke={palette.candle} strokeWidth={3.5} />
+    </>
+  );
+}

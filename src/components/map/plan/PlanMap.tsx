@@ -1,0 +1,79 @@
+import { useCallback, useImperativeHandle, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { centredOn, inView } from '../../../core/map/camera';
+import { backdropFor, sheetFor, stillServes } from '../../../core/map/drawing';
+import { inks } from '../../../core/map/inks';
+import { grown, holds, type Point } from '../../../core/map/plane';
+import { PIN_GAP } from '../../../core/map/spread';
+import type { Stop } from '../../../core/tour';
+import type { SurfaceProps } from '../surface';
+import { Leaders, Names, Streets, Way } from './PlanArt';
+import { PlanPin } from './PlanPin';
+import { PositionDot } from './PositionDot';
+import { SheetView } from './SheetView';
+import { usePlan } from './usePlan';
+import { usePlanGestures } from './usePlanGestures';
+
+export function PlanMap({ ref, ...props }: SurfaceProps): ReactNode {
+  const { size, frame, projection, camera, limits, pins, way, onPinPress, onGesture } = props;
+  const plan = usePlan();
+  const { live, dragged, gesture, wheelArea, moveTo } = usePlanGestures(props);
+  useImperativeHandle(ref, () => ({ moveTo }), [moveTo]);
+
+  const [sheet, setSheet] = useState(() => sheetFor(camera, size));
+  if (!stillServes(sheet, camera, size)) setSheet(sheetFor(camera, size));
+  const backdrop = useMemo(() => backdropFor(limits.area), [limits.area]);
+
+  // A browser sends a click at the end of a drag that began on a pin.
+  const press = useCallback(
+    (stop: Stop) => dragged.get() || onPinPress(stop),
+    [dragged, onPinPress],
+  );
+  const reveal = useCallback(
+    (at: Point) => {
+      if (holds(grown(frame, PIN_GAP / 2), inView(at, live.get()))) return;
+      onGesture();
+      moveTo(centredOn(at, frame, live.get().scale), true);
+    },
+    [frame, live, moveTo, onGesture],
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        ref={wheelArea}
+        testID="street-plan"
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      >
+        {plan && (
+          <SheetView sheet={backdrop} live={live}>
+            <Streets plan={plan} sheet={backdrop} />
+          </SheetView>
+        )}
+        <SheetView sheet={sheet} live={live} ground={inks.ground}>
+          {plan && <Streets plan={plan} sheet={sheet} />}
+          {plan && <Names plan={plan} sheet={sheet} pins={pins} />}
+          <Leaders sheet={sheet} pins={pins} />
+        </SheetView>
+        {way && (
+          <SheetView sheet={sheet} live={live}>
+            <Way way={way} sheet={sheet} />
+          </SheetView>
+        )}
+        {pins.map(({ stop, at }) => (
+          <PlanPin
+            key={stop.window.id}
+            {...at}
+            stop={stop}
+            live={live}
+            onPress={press}
+            onFocus={reveal}
+          />
+        ))}
+        <PositionDot live={live} projection={projection} />
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,109 @@
+import { useCallback, useEffect, useMemo, useRef, type RefObject } from 'react';
+import { Platform, type View } from 'react-native';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  Easing,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { panned, zoomed, type Camera } from '../../../core/map/camera';
+import { clamp } from '../../../core/map/plane';
+import { GLIDE_MS, type SurfaceHandle, type SurfaceProps } from '../surface';
+
+/** A flick carries on as far as the finger would have gone in this time. */
+const COAST_S = 0.12;
+const WHEEL_REST_MS = 160;
+const WHEEL_PX_PER_DOUBLING = 280;
+// A browser reports a pinch on a touchpad as a slow wheel with the control key down.
+const TOUCHPAD_PX_PER_DOUBLING = 70;
+
+interface PlanGestures extends SurfaceHandle {
+  /** The camera at every frame. React hears of it only when it rests. */
+  live: SharedValue<Camera>;
+  dragged: SharedValue<boolean>;
+  gesture: ComposedGesture;
+  wheelArea: RefObject<View | null>;
+}
+
+export function usePlanGestures(props: Omit<SurfaceProps, 'ref'>): PlanGestures {
+  const { camera, size, limits, onGesture, onRest } = props;
+  const live = useSharedValue(camera);
+  const dragged = useSharedValue(false);
+  const wheelArea = useRef<View>(null);
+
+  const moveTo = useCallback(
+    (next: Camera, glide: boolean) => {
+      'worklet';
+      const arrive = (finished?: boolean): void => {
+        'worklet';
+        if (!finished) return;
+        dragged.set(false);
+        scheduleOnRN(onRest, next);
+      };
+      const easing = Easing.out(Easing.cubic);
+      live.set(glide ? withTiming(next, { duration: GLIDE_MS, easing }, arrive) : next);
+      if (!glide) arrive(true);
+    },
+    [live, dragged, onRest],
+  );
+
+  const gesture = useMemo(() => {
+    const { width, height } = size;
+    const take = (): void => {
+      'worklet';
+      cancelAnimation(live);
+      dragged.set(true);
+      scheduleOnRN(onGesture);
+    };
+    const pan = Gesture.Pan()
+      .withTestId('plan-pan')
+      .averageTouches(true)
+      .onStart(take)
+      .onChange(({ changeX: x, changeY: y }) => live.set(panned(live.get(), { x, y }, limits)))
+      .onEnd(({ velocityX, velocityY }) => {
+        const x = clamp(velocityX * COAST_S, -width, width);
+        const y = clamp(velocityY * COAST_S, -height, height);
+        moveTo(panned(live.get(), { x, y }, limits), true);
+      });
+    const pinch = Gesture.Pinch()
+      .withTestId('plan-pinch')
+      .onStart(take)
+      .onChange(({ scaleChange, focalX, focalY }) => {
+        const focal = { x: focalX - width / 2, y: focalY - height / 2 };
+        live.set(zoomed(live.get(), scaleChange, focal, limits));
+      })
+      .onEnd(() => moveTo({ ...live.get() }, false));
+    const doubleTap = Gesture.Tap()
+      .withTestId('plan-double-tap')
+      .numberOfTaps(2)
+      .maxDistance(24)
+      .onStart(({ x, y }) => {
+        scheduleOnRN(onGesture);
+        moveTo(zoomed(live.get(), 2, { x: x - width / 2, y: y - height / 2 }, limits), true);
+      });
+    return Gesture.Simultaneous(pan, pinch, doubleTap);
+  }, [size, limits, live, dragged, moveTo, onGesture]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const element = wheelArea.current as unknown as HTMLElement;
+    let resting: ReturnType<typeof setTimeout> | undefined;
+    const onWheel = (event: WheelEvent): void => {
+      event.preventDefault();
+      const { left, top, width, height } = element.getBoundingClientRect();
+      const focal = { x: event.clientX - left - width / 2, y: event.clientY - top - height / 2 };
+      const pace = event.ctrlKey ? TOUCHPAD_PX_PER_DOUBLING : WHEEL_PX_PER_DOUBLING;
+      live.set(zoomed(live.get(), 2 ** (-event.deltaY / pace), focal, limits));
+      onGesture();
+      clearTimeout(resting);
+      resting = setTimeout(() => onRest(live.get()), WHEEL_REST_MS);
+    };
+    element.addEventListener('wheel', onWheel, { passive: false });
+    return () => element.removeEventListener('wheel', onWheel);
+  }, [live, limits, onGesture, onRest]);
+
+  return { live, dragged, gesture, wheelArea, moveTo };
+}

@@ -1,0 +1,16 @@
+import { toDegrees, type LatLng } from '../geo';
+import { projectionAt } from './plane';
+
+const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+
+export interface Direction {
+  /** Clockwise from north, as the straight line runs on the map. */
+  bearingDeg: number;
+  point: (typeof COMPASS_POINTS)[number];
+}
+
+export function directionBetween(from: LatLng, to: LatLng): Direction {
+  const { x, y } = projectionAt(from).toPoint(to);
+  const bearingDeg = (toDegrees(Math.atan2(x, -y)) + 360) % 360;
+  return { bearingDeg, point: COMPASS_POINTS[Math.round(bearingDeg / 45)] ?? 'n' };
+}

@@ -1,0 +1,122 @@
+import type { PlanLayer } from '../model/streetPlan';
+import { areaSeen, type Camera } from './camera';
+import { inks } from './inks';
+import type { Plan, Shape } from './plan';
+import { centreOf, grown, holds, overlap, sizeOf, type Box, type Point, type Size } from './plane';
+
+/** A bounded piece of the map, painted once and then moved about as a picture. */
+export interface Sheet extends Size {
+  camera: Camera;
+}
+
+/** The props of one SVG path. */
+export interface Stroke {
+  d: string;
+  fill: string;
+  stroke?: string;
+  strokeWidth?: number;
+  strokeDasharray?: number[];
+}
+
+/** How far a sheet reaches beyond each edge of the view. A phone keeps it as a bitmap. */
+const SHEET_MARGIN_PX = 180;
+const BACKDROP_PX = 640;
+const FINEST_PX = 1;
+
+export const sheetFor = (camera: Camera, { width, height }: Size): Sheet => ({
+  camera,
+  width: Math.round(width) + 2 * SHEET_MARGIN_PX,
+  height: Math.round(height) + 2 * SHEET_MARGIN_PX,
+});
+
+/** A coarse picture of all that the map can reach, which shows where a gesture outruns the sheet. */
+export function backdropFor(area: Box): Sheet {
+  const { width, height } = sizeOf(area);
+  const scale = BACKDROP_PX / Math.max(width, height);
+  return { camera: { ...centreOf(area), scale }, width: BACKDROP_PX, height: BACKDROP_PX };
+}
+
+/** Whether the sheet is still sharp for this view, with room to pan on each side. */
+export function stillServes(sheet: Sheet, camera: Camera, view: Size): boolean {
+  const painted = areaSeen(sheet.camera, sheet);
+  const { left, top, right, bottom } = grown(areaSeen(camera, view), 60 / camera.scale);
+  return (
+    sheet.camera.scale === camera.scale &&
+    holds(painted, { x: left, y: top }) &&
+    holds(painted, { x: right, y: bottom })
+  );
+}
+
+export function onSheet({ x, y }: Point, { camera, width, height }: Sheet): Point {
+  return {
+    x: (x - camera.x) * camera.scale + width / 2,
+    y: (y - camera.y) * camera.scale + height / 2,
+  };
+}
+
+/** SVG path data, without the points that are too close to tell apart. */
+export function pathData(run: Point[], sheet: Sheet): string {
+  let data = '';
+  let last: Point | undefined;
+  for (const point of run) {
+    const next = onSheet(point, sheet);
+    const isFine = last && Math.abs(next.x - last.x) + Math.abs(next.y - last.y) < FINEST_PX;
+    if (isFine && point !== run[run.length - 1]) continue;
+    data += `${last ? 'L' : 'M'}${Math.round(next.x * 10) / 10} ${Math.round(next.y * 10) / 10}`;
+    last = next;
+  }
+  return data;
+}
+
+function mergedPaths(shapes: Shape[], sheet: Sheet): Map<string, string> {
+  const { scale } = sheet.camera;
+  const area = grown(areaSeen(sheet.camera, sheet), 20);
+  const paths = new Map<string, string>();
+  for (const { layer, form, runs, box } of shapes) {
+    const isSpeck = (box.right - box.left + box.bottom - box.top) * scale < 4 * FINEST_PX;
+    if (!overlap(box, area) || (form === 'area' && isSpeck)) continue;
+    const data = runs.map(run => pathData(run, sheet) + (form === 'area' ? 'Z' : '')).join('');
+    const key = `${layer} ${form}`;
+    paths.set(key, (paths.get(key) ?? '') + data);
+  }
+  return paths;
+}
+
+/** The plan as a few merged paths, in painting order. */
+export function drawPlan(plan: Plan, sheet: Sheet): Stroke[] {
+  const paths = mergedPaths(plan.shapes, sheet);
+  const wide = (metres: number, leastPx: number): number =>
+    Math.max(metres * sheet.camera.scale, leastPx);
+  const area = (layer: PlanLayer, fill: string, edge?: string): Stroke => ({
+    d: paths.get(`${layer} area`) ?? '',
+    fill,
+    stroke: edge,
+    strokeWidth: 1,
+  });
+  const line = (layer: PlanLayer, stroke: string, strokeWidth: number): Stroke => ({
+    d: paths.get(`${layer} line`) ?? '',
+    fill: 'none',
+    stroke,
+    strokeWidth,
+  });
+  const roads = [
+    ['path', wide(6, 1)],
+    ['street', wide(9, 1.5)],
+    ['mainStreet', wide(17, 3)],
+  ] as const;
+
+  return [
+    area('green', inks.green),
+    line('water', inks.water, wide(7, 1.5)),
+    area('water', inks.water, inks.shore),
+    area('building', inks.block, inks.blockEdge),
+    area('landmark', inks.square, inks.mainStreet),
+    ...roads.map(([layer, width]) => line(layer, inks.casing, width + 2)),
+    area('square', inks.square),
+    { ...line('rail', inks.rail, 1), strokeDasharray: [6, 4] },
+    ...roads.flatMap(([layer, width]) => [
+      area(layer, inks[layer]),
+      line(layer, inks[layer], width),
+    ]),
+  ].filter(stroke => stroke.d !== '');
+}

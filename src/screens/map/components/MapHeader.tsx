@@ -1,0 +1,37 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LocationNotice } from '../../../components/map/LocationNotice';
+import { palette } from '../../../core/tokens';
+import { useViewport } from '../../../shared/useViewport';
+import { CityTitle } from './CityTitle';
+
+const FADE = 28;
+
+/** The city's name over the top of the map, on a phone held upright. */
+export function MapHeader({ onHeight }: { onHeight: (height: number) => void }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const { height } = useViewport();
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 top-0"
+      style={{ paddingTop: top + 12 }}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}
+    >
+      <LinearGradient
+        pointerEvents="none"
+        colors={[palette.night, palette.veil, palette.clear]}
+        locations={[0, 0.6, 1]}
+        style={[StyleSheet.absoluteFill, { bottom: -FADE }]}
+      />
+      <View pointerEvents="none" className="pb-1 pl-gutter pr-16">
+        <CityTitle compact={height < 640} />
+      </View>
+      <ScrollView className="mx-3 grow-0" style={{ maxHeight: height / 4 }}>
+        <LocationNotice />
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { LatLng } from '../../../core/geo';
+import { nearbyStops, steadied, type Nearby } from '../../../core/nearby';
+import { useIsShowing } from '../../../shared/useIsShowing';
+import { useTour } from '../../../shared/useTour';
+import { useLocationStore } from '../../../stores/locationStore';
+
+const JITTER_M = 12;
+/** After a touch or a scroll, a finger is likely to come down again. */
+const CALM_MS = 2_000;
+
+export interface HeldNearby extends Nearby {
+  /** For the list's scroll view. */
+  handlers: Record<
+    'onTouchStart' | 'onTouchEnd' | 'onTouchCancel' | 'onPointerMove' | 'onScroll',
+    () => void
+  >;
+}
+
+/** The Nearby list, which keeps its order for as long as the user is handling it. */
+export function useNearby(): HeldNearby {
+  const { stops } = useTour();
+  const showing = useIsShowing();
+  const [from, setFrom] = useState<LatLng | undefined>(useLocationStore.getState().fix);
+  const [handled, setHandled] = useState(false);
+  const fingerDown = useRef(false);
+  const calming = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useEffect(() => {
+    if (handled || !showing) return;
+    let held = from;
+    const follow = (): void => {
+      const next = steadied(held, useLocationStore.getState().fix, JITTER_M);
+      if (next !== held) setFrom((held = next));
+    };
+    follow();
+    return useLocationStore.subscribe(follow);
+  }, [handled, showing, from]);
+  useEffect(() => () => clearTimeout(calming.current), []);
+
+  const handlers = useMemo(() => {
+    const stir = (isDown: boolean): void => {
+      fingerDown.current = isDown;
+      setHandled(true);
+      clearTimeout(calming.current);
+      if (!isDown) calming.current = setTimeout(() => setHandled(false), CALM_MS);
+    };
+    return {
+      onTouchStart: () => stir(true),
+      onTouchEnd: () => stir(false),
+      onTouchCancel: () => stir(false),
+      onPointerMove: () => stir(fingerDown.current),
+      onScroll: () => stir(fingerDown.current),
+    };
+  }, []);
+
+  return useMemo(() => ({ ...nearbyStops(stops, from), handlers }), [stops, from, handlers]);
+}
