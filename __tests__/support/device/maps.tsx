@@ -56,7 +56,6 @@ const mockLibrary = {
 jest.mock('react-native-maps', () => mockLibrary);
 
 jest.mock('expo-keep-awake', () => ({
-  useKeepAwake() {},
   async activateKeepAwakeAsync(tag) {
     if (mockMaps.refusesWakeLock) throw new Error('Wake Lock permission request denied');
     mockMaps.keptAwakeBy.add(tag);
@@ -66,14 +65,17 @@ jest.mock('expo-keep-awake', () => ({
   },
 }));
 
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = {
+    get: () => ({
+      ...actual.default.expoConfig,
+      extra: { hasAndroidMapKey: mockMaps.hasAndroidKey },
+    }),
+  };
+  return { ...actual, __esModule: true, default: Object.create(actual.default, { expoConfig }) };
+});
+
 beforeEach(() => {
   Object.assign(maps, defaults());
-  const Constants = require('expo-constants').default;
-  const extra = {
-    get hasAndroidMapKey() {
-      return maps.hasAndroidKey;
-    },
-  };
-  const value = { ...Constants.expoConfig, extra };
-  Object.defineProperty(Constants, 'expoConfig', { value, configurable: true, writable: true });
 });

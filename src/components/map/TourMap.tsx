@@ -23,10 +23,13 @@ interface Props {
   way?: LatLng[];
   /** How much of each edge the screen's own parts, or the device's, cover. */
   covered: Box;
+  /** Pixels to keep free around the focus. */
+  margin?: number;
 }
 
 /** Pins on the device's own map where that works, and otherwise on the pack's street plan. */
-export function TourMap({ stops, focus, focusLabel, way, covered }: Props): ReactNode {
+export function TourMap(props: Props): ReactNode {
+  const { stops, focus, focusLabel, way, covered, margin = 4 } = props;
   const navigation = useAppNavigation();
   const tour = useTour();
   const offline = useNetworkStore(state => state.offline);
@@ -38,9 +41,9 @@ export function TourMap({ stops, focus, focusLabel, way, covered }: Props): Reac
   const room = useMemo(() => {
     const view = boxAt({ x: 0, y: 0 }, size);
     const free = {
-      left: view.left + left + 4,
-      top: view.top + top + 4,
-      right: view.right - right - 4,
+      left: view.left + left + margin,
+      top: view.top + top + margin,
+      right: view.right - right - margin,
       bottom: view.bottom - bottom - CREDIT_HEIGHT,
     };
     const buttonsLeft = view.right - right - BUTTONS_SIZE.width;
@@ -48,7 +51,7 @@ export function TourMap({ stops, focus, focusLabel, way, covered }: Props): Reac
       free,
       buttons: { ...free, left: buttonsLeft, top: free.bottom - BUTTONS_SIZE.height },
     };
-  }, [size, left, top, right, bottom]);
+  }, [size, left, top, right, bottom, margin]);
 
   const projection = useMemo(() => tourProjection(tour), [tour]);
   const { surface, showFocus, showPlace, zoomBy, ...view } = useMapView(focus, projection, room);

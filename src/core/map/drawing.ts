@@ -16,12 +16,15 @@ export interface Stroke {
   stroke?: string;
   strokeWidth?: number;
   strokeDasharray?: number[];
+  strokeOpacity?: number;
 }
 
 /** How far a sheet reaches beyond each edge of the view. A phone keeps it as a bitmap. */
 const SHEET_MARGIN_PX = 180;
 const BACKDROP_PX = 640;
 const FINEST_PX = 1;
+const FADE_M = 110;
+const FADE_STEPS = 12;
 
 export const sheetFor = (camera: Camera, { width, height }: Size): Sheet => ({
   camera,
@@ -82,6 +85,21 @@ function mergedPaths(shapes: Shape[], sheet: Sheet): Map<string, string> {
   return paths;
 }
 
+/** Veils of the ground's colour, ever thicker towards the plan's edge, so that it does not end in a cut. */
+function fadedEdge({ left, top, right, bottom }: Box, sheet: Sheet): Stroke[] {
+  const depthM = Math.min(FADE_M, (right - left) / 10, (bottom - top) / 10);
+  if (!(depthM > 0)) return [];
+  const from = onSheet({ x: left, y: top }, sheet);
+  const to = onSheet({ x: right, y: bottom }, sheet);
+  return Array.from({ length: FADE_STEPS }, (_, step) => ({
+    d: `M${from.x} ${from.y}H${to.x}V${to.y}H${from.x}Z`,
+    fill: 'none',
+    stroke: inks.ground,
+    strokeWidth: (2 * depthM * sheet.camera.scale * (step + 1)) / FADE_STEPS,
+    strokeOpacity: 1 / (step + 1),
+  }));
+}
+
 /** The plan as a few merged paths, in painting order. */
 export function drawPlan(plan: Plan, sheet: Sheet): Stroke[] {
   const paths = mergedPaths(plan.shapes, sheet);
@@ -118,5 +136,6 @@ export function drawPlan(plan: Plan, sheet: Sheet): Stroke[] {
       area(layer, inks[layer]),
       line(layer, inks[layer], width),
     ]),
+    ...fadedEdge(plan.extent, sheet),
   ].filter(stroke => stroke.d !== '');
 }

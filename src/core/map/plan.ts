@@ -20,6 +20,7 @@ export interface Name {
 /** A street plan in metres, ready to be drawn at any scale. */
 export interface Plan {
   shapes: Shape[];
+  extent: Box;
   /** The most important first. */
   names: Name[];
 }
@@ -90,5 +91,6 @@ export function readPlan(geoJson: string, projection: Projection): Plan {
   for (const { text, layer, lines } of streets.values()) {
     for (const along of lines) names.push({ text, layer, along, box: boxAround(along) });
   }
-  return { shapes, names: names.sort(byImportance) };
+  const extent = boxAround(shapes.flatMap(shape => shape.runs[0] ?? []));
+  return { shapes, extent, names: names.sort(byImportance) };
 }

@@ -1,23 +1,30 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LocationNotice } from '../../components/map/LocationNotice';
 import { SidePanel, useHasSidePanel } from '../../components/map/SidePanel';
 import { TourMap } from '../../components/map/TourMap';
 import { useLocationWatch } from '../../shared/useLocationWatch';
 import { useTour } from '../../shared/useTour';
+import { useViewport } from '../../shared/useViewport';
 import { useWording } from '../../shared/useWording';
 import { Legend } from './components/Legend';
 import { MapHeader } from './components/MapHeader';
 import { NearbyPanel } from './components/NearbyPanel';
 import { NearbySheet, PEEK_HEIGHT } from './components/NearbySheet';
 
+/** A notice taller than this share of the screen would crowd out the pins, and moves to the sheet. */
+const NOTICE_SHARE = 0.22;
+
 export function MapScreen(): ReactNode {
   const { t } = useWording();
   const { stops } = useTour();
   const { top, left, right } = useSafeAreaInsets();
+  const { height } = useViewport();
   const hasSidePanel = useHasSidePanel();
   const [headerHeight, setHeaderHeight] = useState(top);
   const [peekHeight, setPeekHeight] = useState(PEEK_HEIGHT);
+  const [noticeFits, setNoticeFits] = useState(true);
   const windows = useMemo(() => stops.map(stop => stop.window), [stops]);
   useLocationWatch({ prompt: true });
 
@@ -35,10 +42,27 @@ export function MapScreen(): ReactNode {
       {/* The map ends at the closed sheet, which would otherwise hide its maker's credit. */}
       <View className="flex-1" style={{ marginBottom: hasSidePanel ? 0 : peekHeight }}>
         <TourMap stops={stops} focus={windows} focusLabel={t('map.wholeTour')} covered={covered} />
-        {!hasSidePanel && <MapHeader onHeight={setHeaderHeight} />}
+        {!hasSidePanel && (
+          <MapHeader onHeight={setHeaderHeight}>
+            {noticeFits && (
+              <View
+                className="px-3"
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setNoticeFits(layout.height <= height * NOTICE_SHARE)
+                }
+              >
+                <LocationNotice />
+              </View>
+            )}
+          </MapHeader>
+        )}
         <Legend />
       </View>
-      {!hasSidePanel && <NearbySheet peekHeight={peekHeight} onPeekHeight={setPeekHeight} />}
+      {!hasSidePanel && (
+        <NearbySheet peekHeight={peekHeight} onPeekHeight={setPeekHeight}>
+          {!noticeFits && <LocationNotice />}
+        </NearbySheet>
+      )}
     </View>
   );
 }

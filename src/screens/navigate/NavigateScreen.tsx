@@ -27,7 +27,7 @@ function Navigate({ stop }: { stop: Stop }): ReactNode {
   const panel = <WayPanel stop={stop} position={fix} walk={walk} />;
   const covered = hasSidePanel
     ? { top, left: 0, right, bottom }
-    : { top: top + 56, left, right, bottom: 0 };
+    : { top: top + 32, left, right, bottom: 0 };
 
   return (
     <View className={`flex-1 bg-night ${hasSidePanel ? 'flex-row' : ''}`}>

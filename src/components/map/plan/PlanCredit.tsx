@@ -7,17 +7,17 @@ import { useWording } from '../../../shared/useWording';
 /** The strip along the bottom of either map that belongs to its small print. */
 export const CREDIT_HEIGHT = 26;
 
-const SMALL_PRINT = 'font-body text-[10px] leading-[12px] text-ash';
+const SMALL_PRINT = 'font-body text-[9px] leading-[11px] text-ash';
 
 export function PlanCredit({ scale }: { scale: number }): ReactNode {
   const { distance } = useWording();
   const { streetPlan } = useTour().pack;
-  const metres = scaleBarMetres(scale, 64);
+  const metres = scaleBarMetres(scale, 56);
 
   return (
     <View
       pointerEvents="none"
-      className="absolute inset-x-2 bottom-1 flex-row items-end justify-between gap-2"
+      className="absolute inset-x-1 bottom-1 flex-row items-end justify-between gap-1"
     >
       <View
         aria-hidden

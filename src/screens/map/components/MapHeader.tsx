@@ -1,16 +1,20 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LocationNotice } from '../../../components/map/LocationNotice';
 import { palette } from '../../../core/tokens';
 import { useViewport } from '../../../shared/useViewport';
 import { CityTitle } from './CityTitle';
 
 const FADE = 28;
 
+interface Props {
+  onHeight: (height: number) => void;
+  children: ReactNode;
+}
+
 /** The city's name over the top of the map, on a phone held upright. */
-export function MapHeader({ onHeight }: { onHeight: (height: number) => void }): ReactNode {
+export function MapHeader({ onHeight, children }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   const { height } = useViewport();
   return (
@@ -29,9 +33,7 @@ export function MapHeader({ onHeight }: { onHeight: (height: number) => void }):
       <View pointerEvents="none" className="pb-1 pl-gutter pr-16">
         <CityTitle compact={height < 640} />
       </View>
-      <ScrollView className="mx-3 grow-0" style={{ maxHeight: height / 4 }}>
-        <LocationNotice />
-      </ScrollView>
+      {children}
     </View>
   );
 }

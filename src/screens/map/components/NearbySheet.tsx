@@ -30,9 +30,11 @@ const Ground = ({ style }: Pick<ViewProps, 'style'>): ReactNode => (
 interface Props {
   peekHeight: number;
   onPeekHeight: (height: number) => void;
+  /** Stands above the list. */
+  children: ReactNode;
 }
 
-export function NearbySheet({ peekHeight, onPeekHeight }: Props): ReactNode {
+export function NearbySheet({ peekHeight, onPeekHeight, children }: Props): ReactNode {
   const { t } = useWording();
   const nearby = useNearby();
   const sheet = useRef<BottomSheet>(null);
@@ -87,7 +89,12 @@ export function NearbySheet({ peekHeight, onPeekHeight }: Props): ReactNode {
         backgroundStyle={sheetLook.backgroundStyle}
       >
         <BottomSheetScrollView onScroll={nearby.handlers.onScroll}>
-          <View className="px-gutter">{open && <NearbyList {...nearby} />}</View>
+          {open && (
+            <View className="gap-2 px-gutter">
+              {children}
+              <NearbyList {...nearby} />
+            </View>
+          )}
         </BottomSheetScrollView>
       </BottomSheet>
     </HandleContent>

@@ -35,6 +35,7 @@ export function WayMap({ stop, position, way, covered }: Props): ReactNode {
       focusLabel={t('navigate.wholeWay')}
       way={way}
       covered={covered}
+      margin={24}
     />
   );
 }
