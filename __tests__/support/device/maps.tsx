@@ -76,6 +76,9 @@ jest.mock('expo-constants', () => {
   return { ...actual, __esModule: true, default: Object.create(actual.default, { expoConfig }) };
 });
 
+// The test renderer has no native views, and the sheet warns when its list has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 beforeEach(() => {
   Object.assign(maps, defaults());
 });
