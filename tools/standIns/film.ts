@@ -6,6 +6,7 @@ import { drawScene } from './drawing/drawing';
 import { DRAWING_WIDTH } from './drawing/scene';
 import { HOUSE_COLOURS, label } from './label';
 import { lettering, textWidth, type TextStyle } from './lettering';
+import { mendMp4 } from './mendMp4';
 import type { DrawingRecipe } from './recipe';
 import { placed, rasterise, rect } from './svg';
 
@@ -15,7 +16,7 @@ const BAND = 64;
 const FRAME_RATE = 10;
 const FRAMES = 4 * FRAME_RATE;
 const ROW_BYTES = WIDTH * 4;
-const LABEL_ROW = 26;
+const LABEL_ROW = 22;
 
 const CAPTIONS: Record<keyof Bilingual, TextStyle & { baseline: number }> = {
   de: { face: 'strong', size: 21, colour: HOUSE_COLOURS.text, baseline: 27 },
@@ -43,16 +44,6 @@ function cover(frame: Buffer, top: Buffer): void {
   }
 }
 
-/** The encoder writes the time of day into three headers, which follow the frames. */
-function withoutTimestamps(mp4: Uint8Array): Buffer {
-  const film = Buffer.from(mp4);
-  for (const header of ['mvhd', 'tkhd', 'mdhd']) {
-    const createdAt = film.lastIndexOf(header) + 8;
-    film.fill(0, createdAt, createdAt + 8);
-  }
-  return film;
-}
-
 /** A silent MP4 that tilts from the roofs down to the street, two pixels a frame. */
 export async function makeFilm(
   recipe: DrawingRecipe,
@@ -70,7 +61,7 @@ export async function makeFilm(
       .raw()
       .toBuffer(),
     rasterise(WIDTH, BAND, captionBand(title)).raw().toBuffer(),
-    rasterise(WIDTH, 2 * LABEL_ROW, label(116, LABEL_ROW + 4, 0.72))
+    rasterise(WIDTH, 2 * LABEL_ROW, label(WIDTH / 2, LABEL_ROW, 0.72))
       .raw()
       .toBuffer(),
   ]);
@@ -79,7 +70,7 @@ export async function makeFilm(
       scene.subarray(2 * index * ROW_BYTES, (2 * index + view) * ROW_BYTES),
       band,
     ]);
-    cover(frame, mark);
+    cover(frame.subarray((view - 2 * LABEL_ROW) * ROW_BYTES), mark);
     return frame;
   };
 
@@ -99,7 +90,7 @@ export async function makeFilm(
     await setImmediate();
   }
   encoder.finalize();
-  const film = withoutTimestamps(encoder.FS.readFile(encoder.outputFilename));
+  const film = mendMp4(encoder.FS.readFile(encoder.outputFilename));
   encoder.delete();
 
   const raw = { width: WIDTH, height: HEIGHT, channels: 4 } as const;

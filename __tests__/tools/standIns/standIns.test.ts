@@ -52,6 +52,12 @@ test('a film is a short H.264 MP4 with a poster, also with markup in its title',
   assert.equal((await sharp(poster).metadata()).format, 'jpeg');
 });
 
+test('a film lists its one key frame, without which players cannot seek', async () => {
+  const film = readFileSync((await makeStandIn(requestFor('film', 'church'))).files[0]);
+  const table = film.lastIndexOf('stss');
+  assert.deepEqual([film.readUInt32BE(table + 8), film.readUInt32BE(table + 12)], [1, 1]);
+});
+
 test('each language of a sheet starts a page', async () => {
   const pages = async (words: string) => (await makeStandIn(requestFor('document', words))).files;
   assert.equal((await pages('story de')).length, 1);

@@ -69,9 +69,9 @@ export function crowd(scene: Scene): Standing[] {
   });
 }
 
-/** Where things are held up: one in the middle third, the others beside it. */
-const spots = (chance: Chance): [number, number][] => [
-  [MIDDLE + chance.between(-50, 50), 290],
+/** Where things are held up: one in the middle third, clear of a stage, and the others beside it. */
+const spots = (scene: Scene, chance: Chance): [number, number][] => [
+  scene.has('stage') ? [MIDDLE + 200, 250] : [MIDDLE + chance.between(-50, 50), 290],
   [chance.between(230, 400), 150],
   [chance.between(1100, 1270), 150],
   [chance.between(470, 540), 52],
@@ -84,7 +84,7 @@ const spots = (chance: Chance): [number, number][] => [
 export function banners(scene: Scene): Standing[] {
   const chance = scene.passingChance('banners');
   const { ink } = scene.palette;
-  return spots(chance).map(([x, depth]) => {
+  return spots(scene, chance).map(([x, depth]) => {
     const colour = chance.pick([RED, ink]);
     const words = (y: number): string => {
       const gap = chance.between(-30, 24);
@@ -110,7 +110,7 @@ export function banners(scene: Scene): Standing[] {
 
 export function flags(scene: Scene): Standing[] {
   const chance = scene.passingChance('flags');
-  return [...spots(chance), ...spots(chance).slice(1)].map(([x, depth]) =>
+  return [...spots(scene, chance), ...spots(scene, chance).slice(1)].map(([x, depth]) =>
     standing(
       x + chance.between(-90, 30),
       depth,

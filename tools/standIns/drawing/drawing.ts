@@ -30,7 +30,7 @@ const IN_THE_AIR: Partial<Record<Part, (scene: Scene) => Shapes>> = { rain, leaf
 function zoomOf({ building, variants, secondView }: Scene): number {
   const tall =
     building === 'church' ||
-    variants.some(variant => ['tower', 'dome', 'highrise', 'mast'].includes(variant));
+    variants.some(variant => ['tower', 'dome', 'highrise', 'mast', 'pavilion'].includes(variant));
   if (tall) return secondView ? 0.88 : 1.02;
   return secondView ? 1.26 : 1.08;
 }

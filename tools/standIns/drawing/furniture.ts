@@ -107,7 +107,7 @@ export function loudspeakers(scene: Scene): Standing[] {
       ),
     ),
   ];
-  const x = MIDDLE + (scene.secondView ? 175 : -175);
+  const x = MIDDLE + (scene.secondView ? 135 : -135);
   return [
     standing(x, 250, placed(0, -330, 1, horn, mirrored(horn)), rect(-2.5, -350, 5, 350, ink)),
   ];
@@ -117,7 +117,7 @@ export function cameras(scene: Scene): Standing[] {
   const { ink } = scene.palette;
   return [
     standing(
-      MIDDLE + 215,
+      MIDDLE + 190,
       150,
       polygon([-58, -322, -420, 10, -120, 10], sheer(LINEN, 0.24)),
       oval(-270, 10, 150, 14, sheer(LINEN, 0.4)),
@@ -132,29 +132,19 @@ export function cameras(scene: Scene): Standing[] {
 export function stage(scene: Scene): Standing[] {
   const { palette } = scene;
   const chance = scene.passingChance('stage');
+  const speakers = row(5, 50, x =>
+    placed(x, -118, 0.68, figure(lookOf(palette, chance, palette.ink, 0), 2)),
+  );
+  const lectern = polygon([-16, -160, 16, -160, 11, -118, -11, -118], RED);
   return [
     standing(
       scene.centre,
-      20,
-      row(5, 62, (x, index) =>
-        placed(
-          x,
-          -62,
-          0.9,
-          figure(
-            lookOf(palette, chance, palette.ink, 0),
-            2,
-            index === 2
-              ? [
-                  [-13, -62, -12, -48],
-                  [22, -82, 27, -98],
-                ]
-              : undefined,
-          ),
-        ),
-      ),
-      rect(-230, -96, 460, 96, palette.roof),
-      rect(-236, -100, 472, 10, LINEN),
+      112,
+      rect(-140, -194, 280, 80, LINEN, 4),
+      speakers,
+      lectern,
+      rect(-156, -118, 312, 118, palette.roof),
+      rect(-160, -120, 320, 7, RED),
     ),
   ];
 }

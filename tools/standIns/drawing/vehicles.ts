@@ -23,7 +23,7 @@ export function tram(scene: Scene): Standing[] {
   ];
   const pantograph = stroke('M0-178L-44-218L0-258L44-218ZM-30-258H30', ink, 4);
   return [
-    standing(scene.centre + 440, 44, placed(-240, 0, 1, car, pantograph), placed(240, 0, 1, car)),
+    standing(scene.centre + 330, 44, placed(-240, 0, 1, car, pantograph), placed(240, 0, 1, car)),
   ];
 }
 
@@ -47,7 +47,7 @@ export function lorry(scene: Scene): Standing[] {
     rect(-68, -88, 236, 38, UNIFORM),
     stroke('M-10-166v76M50-166v76M110-166v76', UNIFORM, 3),
   ];
-  return [standing(MIDDLE + 270, 46, truck(scene, load))];
+  return [standing(MIDDLE + 130, 46, truck(scene, load))];
 }
 
 export function waterCannon(scene: Scene): Standing[] {
@@ -67,7 +67,7 @@ export function waterCannon(scene: Scene): Standing[] {
     rect(-68, -108, 236, 10, LINEN),
     stroke('M-108-146V-172L-156-183', scene.palette.ink, 12),
   ];
-  return [standing(MIDDLE + 240, 70, truck(scene, load))];
+  return [standing(MIDDLE + 170, 70, truck(scene, load))];
 }
 
 export function tank(scene: Scene): Standing[] {
