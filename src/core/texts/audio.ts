@@ -1,3 +1,38 @@
 import { bothLanguages } from './bothLanguages';
 
-export const audio = bothLanguages({ en: {}, de: {} });
+export const audio = bothLanguages({
+  en: {
+    intro: 'Audio intro',
+    play: 'Play',
+    pause: 'Pause',
+    back: 'Back {{seconds}} seconds',
+    forward: 'Forward {{seconds}} seconds',
+    skipAmount: '{{seconds}} s',
+    position: 'Position in the track',
+    positionText: '{{position}} of {{duration}}',
+    playing: 'Playing',
+    transcript: 'Transcript',
+    synthetic: 'Synthetic voice',
+    noneTitle: 'No audio guide yet',
+    noneBody: 'Short introductions will appear here once the tour has some.',
+    unplayable: 'This recording cannot be played. You can still read the transcript.',
+    busy: 'The sound is in use, perhaps by a call. Press Play again afterwards.',
+  },
+  de: {
+    intro: 'Audio-Einführung',
+    play: 'Abspielen',
+    pause: 'Pause',
+    back: '{{seconds}} Sekunden zurück',
+    forward: '{{seconds}} Sekunden vor',
+    skipAmount: '{{seconds}} s',
+    position: 'Stelle im Beitrag',
+    positionText: '{{position}} von {{duration}}',
+    playing: 'Läuft',
+    transcript: 'Transkript',
+    synthetic: 'Synthetische Stimme',
+    noneTitle: 'Noch kein Audioguide',
+    noneBody: 'Kurze Einführungen erscheinen hier, sobald die Tour welche enthält.',
+    unplayable: 'Diese Aufnahme lässt sich nicht abspielen. Das Transkript kannst du lesen.',
+    busy: 'Der Ton ist gerade belegt, vielleicht durch einen Anruf. Tippe danach noch einmal auf Abspielen.',
+  },
+});

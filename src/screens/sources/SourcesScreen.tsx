@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../components/Screen';
+import { SourceBrowser } from './components/SourceBrowser';
 
 export function SourcesScreen(): ReactNode {
-  return <Screen title="Sources">{null}</Screen>;
+  return <SourceBrowser />;
 }

@@ -1,0 +1,129 @@
+import fc from 'fast-check';
+import { createSourceSearch } from '../../src/core/sourceSearch';
+
+const windows = [
+  { id: 'w1', themeIds: ['t1'] },
+  { id: 'w2', themeIds: ['t2', 't1'] },
+  { id: 'w3', themeIds: ['t2'] },
+];
+const source = (de: string, more = {}) => ({
+  type: 'photo',
+  windowIds: [],
+  title: { de, en: '' },
+  caption: { de: '', en: '' },
+  credit: '',
+  ...more,
+});
+const searchIn = sources => createSourceSearch({ pack: { sources, windows } });
+const finds = (query: string, text: string) => searchIn([source(text)]).find({ query }).length > 0;
+
+test.each([
+  ['pleisse', 'Die Pleiße'],
+  ['Pleiße', 'PLEISSE'],
+  ['strasse', 'STRAẞE'],
+  ['uberwachung', 'Überwachung'],
+  ['ueberwachung', 'Überwachung'],
+  ['Überwachung', 'Ueberwachung'],
+  ['U\u0308berwachung', 'Überwachung'],
+  ['ueberwachung', 'U\u0308berwachung'],
+  ['gruenflache', 'Grünfläche'],
+  ['kirche', 'Nikolai\u00adkirche'],
+  ['erstoss', 'Mauerstoß'],
+  ['solidarnosc walesa', 'Wałęsa und die Solidarność'],
+  ['cafe\u0301', 'Café'],
+  ['„karl marx“', 'Karl-Marx-Platz'],
+  ['people’s', "People's Police"],
+  ['(1989', 'Herbst 1989'],
+])('"%s" finds "%s"', (query, text) => expect(finds(query, text)).toBe(true));
+
+test.each([
+  ['schön', 'schon'],
+  ['Bär', 'Bar'],
+  ['poet', 'Potsdam'],
+  ['pot', 'poet'],
+  ['feuer', 'Chauffeur'],
+  ['eben', 'üben'],
+  ['ü', 'Mauer, Feuer, Quelle'],
+  ['mauer fall', 'Mauerbau'],
+  ['a.*z', 'Mauer'],
+  ['🕯', 'Kerze'],
+])('"%s" does not find "%s"', (query, text) => expect(finds(query, text)).toBe(false));
+
+test('the words may lie in the title, the caption and the credit, in either language', () => {
+  const one = source('', {
+    title: { de: 'Kerzen', en: 'Candles' },
+    caption: { de: 'Abends', en: 'At night' },
+    credit: 'Stadtarchiv',
+  });
+  const search = searchIn([one, source('Kerzen')]);
+  expect(search.find({ query: ' night ARCHIV kerzen candles abends ' })).toEqual([one]);
+  expect(search.find({ query: 'kerzencandles' })).toEqual([]);
+});
+
+const SPELLINGS = {
+  ä: ['ä', 'a', 'ae', 'a\u0308'],
+  ö: ['ö', 'o', 'oe', 'o\u0308'],
+  ü: ['ü', 'u', 'ue', 'u\u0308'],
+  ß: ['ß', 'ss'],
+};
+const word = fc.string({ unit: fc.constantFrom(...'aeouäöüßsnr'), minLength: 1, maxLength: 8 });
+
+test('any part of a text finds it, however each umlaut is typed and in either case', () => {
+  fc.assert(
+    fc.property(word, word, word, fc.infiniteStream(fc.nat()), (before, part, after, picks) => {
+      const typed = part.replace(/[äöüß]/g, letter => {
+        const spellings = SPELLINGS[letter];
+        return spellings[picks.next().value % spellings.length];
+      });
+      const text = before + part + after;
+      return finds(typed, text) && finds(typed.toUpperCase(), text.normalize('NFD'));
+    }),
+    { numRuns: 2000 },
+  );
+});
+
+test('in a text without umlauts, a query without them finds exactly what it spells', () => {
+  const plain = fc.string({ unit: fc.constantFrom(...'aeoun'), minLength: 1, maxLength: 6 });
+  fc.assert(
+    fc.property(plain, plain, (query, text) => finds(query, text) === text.includes(query)),
+    { numRuns: 2000 },
+  );
+});
+
+test('any text finds itself, and no query throws', () => {
+  const anything = fc.oneof(fc.string(), fc.string({ unit: 'grapheme' }));
+  fc.assert(fc.property(anything, text => finds(text, text)));
+});
+
+test('filters combine as the intersection of each alone, whether prepared or not', () => {
+  const type = fc.constantFrom('photo', 'film', 'document');
+  const ids = ['w1', 'w2', 'w3'];
+  const sources = fc.array(
+    fc.tuple(word, fc.record({ type, windowIds: fc.subarray(ids) })).map(args => source(...args)),
+    { maxLength: 120, size: 'max' },
+  );
+  const filter = fc.record(
+    {
+      query: fc.constantFrom('', 'a', 'ss e'),
+      type,
+      windowId: fc.constantFrom(...ids),
+      themeId: fc.constantFrom('t1', 't2'),
+    },
+    { requiredKeys: ['query'] },
+  );
+  const windowsOf = { t1: ['w1', 'w2'], t2: ['w2', 'w3'] };
+  fc.assert(
+    fc.property(sources, filter, fc.boolean(), (all, wanted, prepared) => {
+      const search = searchIn(all);
+      while (prepared && search.prepareMore());
+      const expected = all.filter(
+        one =>
+          wanted.query.split(' ').every(part => finds(part, one.title.de)) &&
+          one.type === (wanted.type ?? one.type) &&
+          (!wanted.windowId || one.windowIds.includes(wanted.windowId)) &&
+          (!wanted.themeId || windowsOf[wanted.themeId].some(id => one.windowIds.includes(id))),
+      );
+      expect(search.find(wanted)).toEqual(expected);
+    }),
+  );
+});

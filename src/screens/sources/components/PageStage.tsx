@@ -1,0 +1,107 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { PackImage } from '../../../components/PackImage';
+import { RoundButton } from '../../../components/ui/RoundButton';
+import { Text } from '../../../components/ui/Text';
+import { fitInto, MAX_ZOOM, type Offset, type Size } from '../../../core/media/zoom';
+import type { Source } from '../../../core/model/content';
+import { useWording } from '../../../shared/useWording';
+import { useZoom } from './useZoom';
+
+const BUTTON_ZOOM = 2;
+const KEY_STEPS: Record<string, Offset> = {
+  ArrowLeft: { x: 60, y: 0 },
+  ArrowRight: { x: -60, y: 0 },
+  ArrowUp: { x: 0, y: 60 },
+  ArrowDown: { x: 0, y: -60 },
+};
+
+/** A photo, or a document's pages one at a time. */
+export function PageStage({ source }: { source: Source }): ReactNode {
+  const { t, local } = useWording();
+  const pages = source.mediaUrls.length;
+  const [page, setPage] = useState(1);
+  const [frame, setFrame] = useState<Size>({ width: 1, height: 1 });
+  const [picture, setPicture] = useState<Size>();
+
+  const turn = (by: number): void => setPage(now => Math.min(pages, Math.max(1, now + by)));
+  const fitted = fitInto(picture ?? frame, frame);
+  const { gesture, style, scale, zoom, pan, reset } = useZoom(fitted, frame, turn);
+  const turnWhole = (by: number): void => {
+    reset();
+    turn(by);
+  };
+
+  const onKeyDown = (event: KeyboardEvent): void => {
+    const step = KEY_STEPS[event.key];
+    if (!step) return;
+    if (scale > 1) pan(step);
+    else turn(-Math.sign(step.x));
+  };
+
+  const pageName = t('sources.page', { page, pages });
+  return (
+    <View className="flex-1">
+      <GestureDetector gesture={gesture}>
+        <View
+          {...{ onKeyDown }}
+          testID="page-frame"
+          tabIndex={0}
+          collapsable={false}
+          className="flex-1 overflow-hidden bg-raised"
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setFrame(layout)}
+        >
+          <Animated.View testID="page" style={[{ flex: 1 }, style]}>
+            <PackImage
+              path={source.mediaUrls[page - 1] ?? ''}
+              label={pages > 1 ? `${local(source.title)}, ${pageName}` : local(source.title)}
+              className="flex-1"
+              contentFit="contain"
+              allowDownscaling={false}
+              onLoad={({ source: { width, height } }) => setPicture({ width, height })}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View className="flex-row flex-wrap items-center justify-end gap-2 px-gutter py-2">
+        {pages > 1 && (
+          <View className="grow flex-row items-center gap-2">
+            <RoundButton
+              icon={ChevronLeft}
+              label={t('sources.previousPage')}
+              disabled={page === 1}
+              onPress={() => turnWhole(-1)}
+            />
+            <Text role="status" aria-live="polite" aria-label={pageName} variant="smallStrong">
+              {page}/{pages}
+            </Text>
+            <RoundButton
+              icon={ChevronRight}
+              label={t('sources.nextPage')}
+              disabled={page === pages}
+              onPress={() => turnWhole(1)}
+            />
+          </View>
+        )}
+        <RoundButton
+          icon={ZoomOut}
+          label={t('sources.zoomOut')}
+          disabled={scale === 1}
+          onPress={() => zoom(1 / BUTTON_ZOOM)}
+        />
+        <RoundButton
+          icon={ZoomIn}
+          label={t('sources.zoomIn')}
+          disabled={scale === MAX_ZOOM}
+          onPress={() => zoom(BUTTON_ZOOM)}
+        />
+      </View>
+    </View>
+  );
+}

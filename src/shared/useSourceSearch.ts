@@ -1,0 +1,28 @@
+import { useEffect, useMemo } from 'react';
+import type { Source } from '../core/model/content';
+import { createSourceSearch, type SourceFilter, type SourceSearch } from '../core/sourceSearch';
+import type { Tour } from '../core/tour';
+import { useTour } from './useTour';
+
+const searchByTour = new WeakMap<Tour, SourceSearch>();
+
+function searchOf(tour: Tour): SourceSearch {
+  const search = searchByTour.get(tour) ?? createSourceSearch(tour);
+  searchByTour.set(tour, search);
+  return search;
+}
+
+export function useSourceSearch(filter: SourceFilter): Source[] {
+  const search = searchOf(useTour());
+
+  // Between frames, so that neither opening the screen nor the first keystroke waits for it.
+  useEffect(() => {
+    const prepare = (): void => {
+      if (search.prepareMore()) timer = setTimeout(prepare);
+    };
+    let timer = setTimeout(prepare);
+    return () => clearTimeout(timer);
+  }, [search]);
+
+  return useMemo(() => search.find(filter), [search, filter]);
+}

@@ -1,0 +1,55 @@
+import { create } from 'zustand';
+import type { AudioTrack } from '../core/model/content';
+import { GuidePlayer, type Playback } from '../services/audio/guidePlayer';
+import { packUri } from './packStore';
+
+/** A track in one language. */
+export interface Cue {
+  track: AudioTrack;
+  path: string;
+  title: string;
+  /** Stands under the title on the lock screen. */
+  artist: string;
+}
+
+interface AudioState extends Playback {
+  cue?: Cue;
+  player?: GuidePlayer;
+}
+
+export const useAudioStore = create<AudioState>(() => ({ playing: false, positionSec: 0 }));
+const { getState, setState } = useAudioStore;
+
+/** Makes it the current one. Another recording starts out paused, at its beginning. */
+export function selectCue(cue: Cue): void {
+  const { cue: before, player } = getState();
+  if (before?.track === cue.track && before.path === cue.path) return setState({ cue });
+  player?.eject();
+  setState({ cue, playing: false, positionSec: 0, durationSec: undefined, failure: undefined });
+}
+
+export async function playAudio(): Promise<void> {
+  const { cue } = getState();
+  if (!cue) return;
+  setState({ playing: true, failure: undefined });
+  const uri = await packUri(cue.path);
+
+  const state = getState();
+  if (state.cue?.path !== cue.path || !state.playing) return;
+  if (!uri) return setState({ playing: false, failure: 'unplayable' });
+  const player = state.player ?? new GuidePlayer(setState, () => void playAudio());
+  setState({ player });
+  await player.play({ uri, metadata: { title: cue.title, artist: cue.artist } }, state.positionSec);
+}
+
+export function pauseAudio(): void {
+  getState().player?.pause();
+  setState({ playing: false });
+}
+
+export function seekAudio(seconds: number): void {
+  const { cue, player, durationSec = cue?.track.durationSec ?? 0 } = getState();
+  const positionSec = Math.min(durationSec, Math.max(0, seconds));
+  setState({ positionSec });
+  player?.seek(positionSec);
+}
