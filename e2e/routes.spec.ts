@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { button, openApp, shownText } from './support/app';
+import { touch } from './support/touch';
 
 const nameField = (page: Page) => page.getByRole('textbox', { name: 'Name' });
 const handles = (page: Page) => page.getByTestId(/^handle-/);
@@ -20,31 +21,25 @@ async function beginRoute(page: Page, name: string, numbers: number[]) {
   await choose(page, numbers);
 }
 
-async function pointerOf(page: Page, kind: 'mouse' | 'touch') {
-  const session = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  return kind === 'touch'
-    ? {
-        down: (x, y) => touch('touchStart', { x, y }),
-        move: (x, y) => touch('touchMove', { x, y }),
-        up: () => touch('touchEnd'),
-      }
-    : {
-        down: (x, y) => page.mouse.move(x, y).then(() => page.mouse.down()),
-        move: (x, y) => page.mouse.move(x, y),
-        up: () => page.mouse.up(),
-      };
-}
-
 async function slide(page: Page, kind, x: number, fromY: number, toY: number) {
-  const pointer = await pointerOf(page, kind);
-  await pointer.down(x, fromY);
-  for (let step = 1; step <= 16; step++) {
-    await pointer.move(x, fromY + ((toY - fromY) * step) / 16);
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  }
-  await pointer.up();
+  const nextFrame = async () =>
+    void (await page.evaluate(() => new Promise(requestAnimationFrame)));
+  if (kind === 'touch')
+    return touch(
+      page,
+      [
+        [
+          [x, fromY],
+          [x, toY],
+        ],
+      ],
+      nextFrame,
+    );
+  await page.mouse.move(x, fromY);
+  await page.mouse.down();
+  await page.mouse.move(x, toY, { steps: 16 });
+  await nextFrame();
+  await page.mouse.up();
 }
 
 async function dragRow(page: Page, kind, from: number, to: number) {

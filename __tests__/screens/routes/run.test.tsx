@@ -89,6 +89,14 @@ test('a paused run watches nothing; resumed after a restart, arriving marks the 
   expect(storedRecord('run')).toMatchObject({ index: 1, state: 'active' });
 });
 
+test('without location, a run says so and still goes on', async () => {
+  location.permission = 'denied';
+  await launchRun(0);
+  expect(screen.getByLabelText('Open Settings')).toBeOnTheScreen();
+  await tap('Next');
+  expectRunAt('2/4', 2, 3);
+});
+
 test('a run stays at its stop while its route is edited and deleted', async () => {
   await launchRun(1, '/routes');
   await tap('Edit: Walk');

@@ -16,7 +16,6 @@ export const saved = bothLanguages({
     noBookmarksTitle: 'No bookmarks yet',
     noBookmarksBody: 'Select the star on a document, photo or film to keep it here.',
     browse: 'Browse the sources',
-    type: { document: 'Document', photo: 'Photo', film: 'Film' },
   },
   de: {
     settings: 'Einstellungen',
@@ -33,6 +32,5 @@ export const saved = bothLanguages({
     noBookmarksTitle: 'Noch keine Lesezeichen',
     noBookmarksBody: 'Wähle den Stern bei einem Dokument, Foto oder Film, um es hier abzulegen.',
     browse: 'Quellen ansehen',
-    type: { document: 'Dokument', photo: 'Foto', film: 'Film' },
   },
 });

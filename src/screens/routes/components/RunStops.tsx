@@ -2,6 +2,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { LocationNotice } from '../../../components/map/LocationNotice';
 import { StopRow } from '../../../components/StopRow';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
@@ -68,6 +69,7 @@ export function RunStops({ open, current }: { open: OpenRun; current: Stop }): R
           </>
         )}
       </Card>
+      {active && <LocationNotice />}
       {next ? (
         <View className="gap-1 px-4">
           <Text variant="label" tone="ash">

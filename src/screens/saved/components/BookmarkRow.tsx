@@ -8,7 +8,7 @@ import { useWording } from '../../../shared/useWording';
 export function BookmarkRow({ source }: { source: Source }): ReactNode {
   const navigation = useAppNavigation();
   const { t, local, date } = useWording();
-  const type = t(`saved.type.${source.type}`);
+  const type = t(`sources.type.${source.type}`);
   return (
     <Row
       title={local(source.title)}
