@@ -33,12 +33,21 @@ describe('the first run', () => {
     Object.assign(server.host, { supportsRange, pack: large });
     const app = await launchPackStore();
     const shown = [];
-    app.usePackStore.subscribe(({ install }, before) => {
-      if (install !== before.install && 'percent' in install) shown.push(install.percent);
+    app.useInstallStore.subscribe(({ install }) => {
+      if ('percent' in install) shown.push(install.percent);
     });
     await app.installFirstPack();
     expect(shown).toEqual([...new Set(shown)].sort((a, b) => a - b));
     expect([shown[0], shown.at(-1), shown.length > 5]).toEqual([0, 100, true]);
+  });
+
+  test('wakes those who wait for the tour only when it is there', async () => {
+    server.host.publish(large);
+    const app = await launchPackStore();
+    const woken = jest.fn();
+    app.usePackStore.subscribe(woken);
+    await app.installFirstPack();
+    expect(woken).toHaveBeenCalledTimes(1);
   });
 
   test('asks a host without Range only once', async () => {

@@ -17,7 +17,10 @@ export async function launchPackStore() {
   jest.resetModules();
   const store = require('../../src/stores/packStore');
   await store.openStoredPack();
-  return { ...store, state: store.usePackStore.getState };
+  return {
+    ...store,
+    state: () => ({ ...store.usePackStore.getState(), ...store.useInstallStore.getState() }),
+  };
 }
 
 /** The kind and version of each stored folder, such as `pack-1` or `download-2`. */

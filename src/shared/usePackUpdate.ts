@@ -3,7 +3,7 @@ import type { Manifest } from '../core/model/manifest';
 import { readConnection, watchConnection } from '../services/network';
 import { keepAppForOfflineStarts } from '../services/pack/offlinePage';
 import { ask } from '../stores/dialogStore';
-import { findUpdate, installUpdate, usePackStore } from '../stores/packStore';
+import { findUpdate, installUpdate, useInstallStore } from '../stores/packStore';
 import { showToast } from '../stores/toastStore';
 import { currentWording } from './useWording';
 
@@ -41,7 +41,7 @@ async function offerAndInstall(manifest: Manifest): Promise<void> {
 export function usePackUpdate(): void {
   useEffect(() => {
     void keepAppForOfflineStarts();
-    const justInstalled = usePackStore.getState().install.phase !== 'idle';
+    const justInstalled = useInstallStore.getState().install.phase !== 'idle';
     if (!justInstalled) void findUpdate().then(manifest => manifest && offerAndInstall(manifest));
   }, []);
 }

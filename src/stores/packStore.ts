@@ -19,14 +19,11 @@ export type FirstInstall =
   | { phase: 'downloading'; percent: number; sizeBytes: number }
   | { phase: 'failed'; failure: InstallFailure };
 
-interface PackState {
-  /** Once open, it stays the same until the app ends. */
-  tour: Tour | undefined;
-  install: FirstInstall;
-}
+/** Changes once, when the tour opens; that tour then stays until the app ends. */
+export const usePackStore = create<{ tour: Tour | undefined }>(() => ({ tour: undefined }));
 
-export const usePackStore = create<PackState>(() => ({
-  tour: undefined,
+/** Apart, so that progress does not wake everything that waits for the tour. */
+export const useInstallStore = create<{ install: FirstInstall }>(() => ({
   install: { phase: 'idle' },
 }));
 
@@ -34,7 +31,7 @@ export const usePackStore = create<PackState>(() => ({
 export async function openStoredPack(): Promise<void> {
   if (usePackStore.getState().tour) return;
   const tour = await openNewestPack(packDevice).catch(() => undefined);
-  usePackStore.setState({ tour });
+  if (tour) usePackStore.setState({ tour });
 }
 
 async function publishedManifest(): Promise<Result<Manifest, InstallFailure>> {
@@ -56,7 +53,7 @@ async function downloadAndOpen(): Promise<Result<void, InstallFailure>> {
     const percent = Math.floor((100 * receivedBytes) / sizeBytes);
     if (percent === shownPercent) return;
     shownPercent = percent;
-    usePackStore.setState({ install: { phase: 'downloading', percent, sizeBytes } });
+    useInstallStore.setState({ install: { phase: 'downloading', percent, sizeBytes } });
   };
   onProgress(0);
   const installed = await installPack(packDevice, manifest.value, { onProgress });
@@ -69,14 +66,14 @@ async function downloadAndOpen(): Promise<Result<void, InstallFailure>> {
 
 /** First run and Retry. It always tries, since a device can be wrong about being offline. */
 export async function installFirstPack(): Promise<void> {
-  const { tour, install } = usePackStore.getState();
-  if (tour || install.phase === 'connecting' || install.phase === 'downloading') return;
-  usePackStore.setState({ install: { phase: 'connecting' } });
+  const { install } = useInstallStore.getState();
+  if (install.phase === 'connecting' || install.phase === 'downloading') return;
+  useInstallStore.setState({ install: { phase: 'connecting' } });
   const result = await downloadAndOpen();
   if (result.ok) return;
   const offline = result.error.cause === 'unreachable' && (await readConnection()).offline;
   const failure: InstallFailure = offline ? { ...result.error, cause: 'offline' } : result.error;
-  usePackStore.setState({ install: { phase: 'failed', failure } });
+  useInstallStore.setState({ install: { phase: 'failed', failure } });
 }
 
 /** Sweeps leftovers, then looks for a published pack that is newer than all on the device. */

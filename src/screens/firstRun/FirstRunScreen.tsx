@@ -5,7 +5,7 @@ import { LanguageSwitch } from '../../components/LanguageSwitch';
 import { Text } from '../../components/ui/Text';
 import { useViewport } from '../../shared/useViewport';
 import { useWording } from '../../shared/useWording';
-import { installFirstPack, usePackStore } from '../../stores/packStore';
+import { installFirstPack, useInstallStore } from '../../stores/packStore';
 import { CandleStreet } from './components/CandleStreet';
 import { InstallError } from './components/InstallError';
 import { InstallProgress } from './components/InstallProgress';
@@ -14,7 +14,7 @@ export function FirstRunScreen(): ReactNode {
   const { t } = useWording();
   const { landscape } = useViewport();
   const { top, left, right, bottom } = useSafeAreaInsets();
-  const install = usePackStore(state => state.install);
+  const install = useInstallStore(state => state.install);
   useEffect(() => void installFirstPack(), []);
 
   return (
