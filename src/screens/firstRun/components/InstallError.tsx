@@ -22,7 +22,7 @@ export function InstallError({
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
-    <Card highlighted>
+    <Card highlighted className="mt-3">
       <View role="alert" className="gap-1">
         <Text variant="heading">{title}</Text>
         <Text variant="small" tone="ash">
