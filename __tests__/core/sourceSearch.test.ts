@@ -100,7 +100,7 @@ test('filters combine as the intersection of each alone, whether prepared or not
   const ids = ['w1', 'w2', 'w3'];
   const sources = fc.array(
     fc.tuple(word, fc.record({ type, windowIds: fc.subarray(ids) })).map(args => source(...args)),
-    { maxLength: 120, size: 'max' },
+    { maxLength: 200, size: 'max' },
   );
   const filter = fc.record(
     {

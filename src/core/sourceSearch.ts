@@ -17,7 +17,7 @@ export interface SourceSearch {
   find: (filter: SourceFilter) => Source[];
 }
 
-const SOURCES_A_STEP = 50;
+const SOURCES_A_STEP = 150;
 
 export function isNarrowed({ query, type, windowId, themeId }: SourceFilter): boolean {
   return Boolean(query || type || windowId || themeId);
