@@ -53,8 +53,8 @@ test('acceptance 3: 200 m from window 1, Nearby lists it first at 200 m', async 
 
   await button(page, 'Nearby').tap();
   await expect(row).toBeHidden();
-  const handle = await button(page, 'Nearby').boundingBox();
-  await page.mouse.move(200, handle.y + 20);
+  await page.waitForTimeout(600);
+  await button(page, 'Nearby').hover();
   await page.mouse.down();
   await page.mouse.move(200, 300, { steps: 10 });
   await page.mouse.up();

@@ -13,6 +13,7 @@ import { panned, zoomed, type Camera } from '../../../core/map/camera';
 import { clamp } from '../../../core/map/plane';
 import { GLIDE_MS, type SurfaceHandle, type SurfaceProps } from '../surface';
 
+const IN_BROWSER = Platform.OS === 'web';
 /** A flick carries on as far as the finger would have gone in this time. */
 const COAST_S = 0.12;
 const WHEEL_REST_MS = 160;
@@ -32,6 +33,10 @@ export function usePlanGestures(props: Omit<SurfaceProps, 'ref'>): PlanGestures 
   const { camera, size, limits, onGesture, onRest } = props;
   const live = useSharedValue(camera);
   const dragged = useSharedValue(false);
+  // A browser gives a pinch's focal point from the corner of the page, not of the map.
+  const corner = useSharedValue({ x: 0, y: 0 });
+  // Two fingers send several events a frame, and the pins should move once.
+  const pending = useSharedValue<Camera | null>(null);
   const wheelArea = useRef<View>(null);
 
   const moveTo = useCallback(
@@ -52,6 +57,19 @@ export function usePlanGestures(props: Omit<SurfaceProps, 'ref'>): PlanGestures 
 
   const gesture = useMemo(() => {
     const { width, height } = size;
+    const flush = (): void => {
+      'worklet';
+      const next = pending.get();
+      pending.set(null);
+      if (next) live.set(next);
+    };
+    const steer = (change: (from: Camera) => Camera): void => {
+      'worklet';
+      const from = pending.get();
+      pending.set(change(from ?? live.get()));
+      if (!IN_BROWSER) flush();
+      else if (!from) requestAnimationFrame(flush);
+    };
     const take = (): void => {
       'worklet';
       cancelAnimation(live);
@@ -61,9 +79,18 @@ export function usePlanGestures(props: Omit<SurfaceProps, 'ref'>): PlanGestures 
     const pan = Gesture.Pan()
       .withTestId('plan-pan')
       .averageTouches(true)
+      .onBegin(({ x, y, absoluteX, absoluteY }) => {
+        if (IN_BROWSER) corner.set({ x: absoluteX - x, y: absoluteY - y });
+      })
       .onStart(take)
-      .onChange(({ changeX: x, changeY: y }) => live.set(panned(live.get(), { x, y }, limits)))
+      .onChange(({ changeX: x, changeY: y }) =>
+        steer(from => {
+          'worklet';
+          return panned(from, { x, y }, limits);
+        }),
+      )
       .onEnd(({ velocityX, velocityY }) => {
+        flush();
         const x = clamp(velocityX * COAST_S, -width, width);
         const y = clamp(velocityY * COAST_S, -height, height);
         moveTo(panned(live.get(), { x, y }, limits), true);
@@ -72,10 +99,17 @@ export function usePlanGestures(props: Omit<SurfaceProps, 'ref'>): PlanGestures 
       .withTestId('plan-pinch')
       .onStart(take)
       .onChange(({ scaleChange, focalX, focalY }) => {
-        const focal = { x: focalX - width / 2, y: focalY - height / 2 };
-        live.set(zoomed(live.get(), scaleChange, focal, limits));
+        const { x, y } = corner.get();
+        const focal = { x: focalX - x - width / 2, y: focalY - y - height / 2 };
+        steer(from => {
+          'worklet';
+          return zoomed(from, scaleChange, focal, limits);
+        });
       })
-      .onEnd(() => moveTo({ ...live.get() }, false));
+      .onEnd(() => {
+        flush();
+        moveTo({ ...live.get() }, false);
+      });
     const doubleTap = Gesture.Tap()
       .withTestId('plan-double-tap')
       .numberOfTaps(2)
@@ -85,10 +119,10 @@ export function usePlanGestures(props: Omit<SurfaceProps, 'ref'>): PlanGestures 
         moveTo(zoomed(live.get(), 2, { x: x - width / 2, y: y - height / 2 }, limits), true);
       });
     return Gesture.Simultaneous(pan, pinch, doubleTap);
-  }, [size, limits, live, dragged, moveTo, onGesture]);
+  }, [size, limits, live, dragged, corner, pending, moveTo, onGesture]);
 
   useEffect(() => {
-    if (Platform.OS !== 'web') return;
+    if (!IN_BROWSER) return;
     const element = wheelArea.current as unknown as HTMLElement;
     let resting: ReturnType<typeof setTimeout> | undefined;
     const onWheel = (event: WheelEvent): void => {

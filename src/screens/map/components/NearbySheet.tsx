@@ -46,7 +46,12 @@ export function NearbySheet({ peekHeight, onPeekHeight, children }: Props): Reac
     (isRaised, before) => isRaised !== (before ?? false) && scheduleOnRN(setOpen, isRaised),
   );
 
+  // A browser sends a click at the end of a drag on the handle, which must not undo the drag.
+  const grabbedAt = useRef<number>(undefined);
   const toggle = (): void => {
+    const wasDragged = Math.abs(raised.get() - (grabbedAt.current ?? raised.get())) > 0.1;
+    grabbedAt.current = undefined;
+    if (wasDragged) return;
     setOpen(!open);
     sheet.current?.snapToIndex(open ? 0 : 1);
   };
@@ -59,6 +64,9 @@ export function NearbySheet({ peekHeight, onPeekHeight, children }: Props): Reac
         aria-label={t('map.nearby')}
         aria-expanded={open}
         onPress={toggle}
+        onPointerDown={({ nativeEvent }) => {
+          grabbedAt.current = nativeEvent.pointerType === 'mouse' ? raised.get() : undefined;
+        }}
         className="pb-2.5 pt-2"
       >
         <View
