@@ -49,7 +49,10 @@ export function pauseAudio(): void {
 
 export function seekAudio(seconds: number): void {
   const { cue, player, durationSec = cue?.track.durationSec ?? 0 } = getState();
-  const positionSec = Math.min(durationSec, Math.max(0, seconds));
+  // A paused player never reports the end, and would not start from there.
+  const atEnd = seconds >= durationSec;
+  if (atEnd) pauseAudio();
+  const positionSec = atEnd ? 0 : Math.max(0, seconds);
   setState({ positionSec });
   player?.seek(positionSec);
 }

@@ -43,6 +43,11 @@ test('a track plays, skips, scrubs, shows its transcript, and rewinds at its end
   expect(audio.audible()).toBeUndefined();
   await press('Play');
   expect(audio.audible().currentTime).toBe(0);
+  await happen(() => audio.advance(90));
+  await press('Pause');
+  await press('Forward 15 seconds');
+  await press('Play');
+  expect(audio.audible().currentTime).toBe(0);
   expect(audio.players).toHaveLength(1);
 });
 

@@ -35,7 +35,7 @@ export const sources = bothLanguages({
     },
   },
   de: {
-    search: 'Quellen durchsuchen',
+    search: 'Quellen suchen',
     type: { document: 'Dokument', photo: 'Foto', film: 'Film' },
     filter: { type: 'Art', window: 'Zeitfenster', theme: 'Thema', all: 'Alle' },
     clear: 'Filter löschen',

@@ -63,17 +63,19 @@ export function FilmStage({ source }: { source: Source }): ReactNode {
     savedUri ? t('sources.film.saved') : fileSize(film.bytes),
   ];
   return (
-    <View className="flex-1 items-center justify-center gap-2 p-gutter">
-      <PackImage path={source.thumbUrl} className="absolute inset-0" contentFit="contain" />
-      <Button
-        kind="main"
-        icon={Play}
-        label={t('sources.film.play')}
-        disabled={savedUri === undefined}
-        onPress={play}
-      />
-      <View className="rounded-control bg-veil px-3 py-1">
-        <Text variant="small">{facts.filter(Boolean).join(' · ')}</Text>
+    <View className="flex-1">
+      <PackImage path={source.thumbUrl} className="flex-1" contentFit="contain" />
+      <View className="flex-row flex-wrap items-center justify-between gap-2 px-gutter py-2">
+        <Button
+          kind="main"
+          icon={Play}
+          label={t('sources.film.play')}
+          disabled={savedUri === undefined}
+          onPress={play}
+        />
+        <Text variant="small" tone="ash">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
       </View>
     </View>
   );

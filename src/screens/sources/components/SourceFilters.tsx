@@ -68,7 +68,7 @@ export function SourceFilters({ filter, count, onChange }: Props): ReactNode {
           onChoose={themeId => onChange({ ...filter, themeId })}
         />
       </View>
-      <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Text role="status" aria-live="polite" variant="small" tone="ash">
           {t('sources.count', { count })}
         </Text>

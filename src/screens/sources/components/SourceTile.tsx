@@ -30,7 +30,7 @@ export const SourceTile = memo(function SourceTile({ source }: { source: Source 
       <View>
         <PackImage path={source.thumbUrl} className="aspect-[4/3]" />
         {source.durationSec !== undefined && (
-          <View className="absolute bottom-2 right-2 flex-row items-center gap-1 rounded-full bg-veil px-2 py-0.5">
+          <View className="absolute right-2 top-2 flex-row items-center gap-1 rounded-full bg-veil px-2 py-0.5">
             <Icon icon={Play} size={12} filled />
             <Text variant="small">{clockTime(source.durationSec)}</Text>
           </View>
