@@ -34,7 +34,7 @@ async function tidy(tour: Tour): Promise<void> {
 function tidyOnceTourIsOpen(): void {
   stopAwaitingTour?.();
   const { tour } = usePackStore.getState();
-  if (!tour) stopAwaitingTour = usePackStore.subscribe(tidyOnceTourIsOpen);
+  if (!tour) stopAwaitingTour = usePackStore.subscribe(next => next.tour && tidyOnceTourIsOpen());
   // What cannot be tidied now is tried again at the next launch.
   else tidying = locks.unlessHeld(FILM_FOLDER, () => tidy(tour)).catch(() => undefined);
 }
