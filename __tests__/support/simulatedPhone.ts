@@ -1,8 +1,8 @@
-import { attitudeFromEuler, rotated, toDevice } from '../../src/core/bearing/attitude';
+import { toDevice } from '../../src/core/bearing/attitude';
 import type { SensorSample } from '../../src/core/bearing/filter';
-import { add, cross, scale, ZERO, type Vector } from '../../src/core/bearing/vector';
-import { toRadians } from '../../src/core/geo';
+import { add, scale, ZERO, type Vector } from '../../src/core/bearing/vector';
 import type { MagneticField } from '../../src/core/model/content';
+import { attitudeAt, earthField, turnRate } from './pose';
 
 export const CITY: MagneticField = { declinationDeg: 5, strengthMicroTesla: 49.6, dipDeg: 67 };
 
@@ -37,18 +37,9 @@ export function simulatePhone(scene: Scene): (SensorSample & { bearing: number; 
   const noisy = (vector: Vector, spread: number) =>
     add(vector, scale([random(), random(), random()], spread * Math.sqrt(12)));
 
-  const [dip, declination] = [toRadians(city.dipDeg), toRadians(city.declinationDeg)];
-  const earth = scale(
-    [Math.cos(dip) * Math.sin(declination), Math.cos(dip) * Math.cos(declination), -Math.sin(dip)],
-    city.strengthMicroTesla,
-  );
-  const poseAt = (t: number) =>
-    rotated(attitudeFromEuler(-bearing(t), 90 + pitch(t), 0, 0), [0, 0, toRadians(roll(t))]);
-  const rateAt = (t: number) => {
-    const [from, to] = [poseAt(t - 0.001), poseAt(t + 0.001)];
-    const turns = (['east', 'north', 'up'] as const).map(axis => cross(to[axis], from[axis]));
-    return scale(turns.reduce(add), 0.5 / 0.002);
-  };
+  const earth = earthField(city);
+  const poseAt = (t: number) => attitudeAt({ bearing: bearing(t), pitch: pitch(t), roll: roll(t) });
+  const rateAt = (t: number) => turnRate(poseAt(t - 0.001), poseAt(t + 0.001), 0.002);
 
   return Array.from({ length: seconds * hertz }, (_, index) => {
     const t = index / hertz;

@@ -6,6 +6,7 @@ import { launchApp, restartApp } from '../../support/app';
 import { files } from '../../support/device/files';
 import { location } from '../../support/device/location';
 import { maps } from '../../support/device/maps';
+import { wakeLock } from '../../support/device/wakeLock';
 import { network } from '../../support/device/network';
 import { system } from '../../support/device/system';
 import { tap } from '../../support/routeScreens';
@@ -105,11 +106,11 @@ test('it shows the view to look for, unless that is a stand-in', async () => {
 
 test('the screen stays awake while it shows, and a refusal does no harm', async () => {
   await launchApp(LINK);
-  expect(maps.keptAwakeBy.size).toBe(1);
+  expect(wakeLock.tags.size).toBe(1);
   await setAppState('background');
-  expect(maps.keptAwakeBy.size).toBe(0);
+  expect(wakeLock.tags.size).toBe(0);
 
-  maps.refusesWakeLock = true;
+  wakeLock.refuses = true;
   await setAppState('active');
   shows('800 m');
   await tap('Back');

@@ -10,11 +10,9 @@ const defaults = () => ({
   /** Set it to false before the launch to keep the map loading until `finishLoading()`. */
   loadsAtOnce: true,
   finishLoading: () => {},
-  keptAwakeBy: new Set<string>(),
-  refusesWakeLock: false,
 });
 
-/** The device's own map, and the wake lock that goes with following one. */
+/** The device's own map. */
 export const maps = defaults();
 
 class MapView extends Component<any, { isReady: boolean }> {
@@ -44,7 +42,6 @@ const feature = (testID: string) =>
     return createElement(View, { testID, ...props });
   };
 
-const mockMaps = maps;
 const mockLibrary = {
   __esModule: true,
   default: MapView,
@@ -54,30 +51,6 @@ const mockLibrary = {
 };
 
 jest.mock('react-native-maps', () => mockLibrary);
-
-jest.mock('expo-keep-awake', () => ({
-  async activateKeepAwakeAsync(tag) {
-    if (mockMaps.refusesWakeLock) throw new Error('Wake Lock permission request denied');
-    mockMaps.keptAwakeBy.add(tag);
-  },
-  async deactivateKeepAwake(tag) {
-    if (!mockMaps.keptAwakeBy.delete(tag)) throw new Error('The wake lock has not activated yet');
-  },
-}));
-
-jest.mock('expo-constants', () => {
-  const actual = jest.requireActual('expo-constants');
-  const expoConfig = {
-    get: () => ({
-      ...actual.default.expoConfig,
-      extra: { hasAndroidMapKey: mockMaps.hasAndroidKey },
-    }),
-  };
-  return { ...actual, __esModule: true, default: Object.create(actual.default, { expoConfig }) };
-});
-
-// The test renderer has no native views, and the sheet warns when its list has no handle.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 beforeEach(() => {
   Object.assign(maps, defaults());

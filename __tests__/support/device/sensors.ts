@@ -1,11 +1,11 @@
 import { Platform } from 'react-native';
-import { cross } from '../../../src/core/bearing/vector';
-import { attitudeAt } from '../pose';
+import { toDevice } from '../../../src/core/bearing/attitude';
+import { add } from '../../../src/core/bearing/vector';
+import { toDegrees } from '../../../src/core/geo';
+import { attitudeAt, earthField, turnRate } from '../pose';
 
 const G = 9.80665;
 const STEP_MS = 20;
-const radians = degrees => (degrees * Math.PI) / 180;
-const degreesOf = angle => (angle * 180) / Math.PI;
 
 const defaults = () => ({
   hasGyroscope: true,
@@ -39,7 +39,7 @@ export const sensors = {
   },
 };
 
-function sample({ declinationDeg, dipDeg, strengthMicroTesla }, pose) {
+function sample(city, pose) {
   const before = attitudeAt(sensors.pose);
   const now = attitudeAt(pose);
   sensors.pose = pose;
@@ -53,23 +53,11 @@ function sample({ declinationDeg, dipDeg, strengthMicroTesla }, pose) {
   const emit = (name, event) => sensors.listeners[name].forEach(listener => listener(event));
   const onIos = Platform.OS === 'ios';
 
-  const level = strengthMicroTesla * Math.cos(radians(dipDeg));
-  const [east, north, up] = [
-    level * Math.sin(radians(declinationDeg)),
-    level * Math.cos(radians(declinationDeg)),
-    -strengthMicroTesla * Math.sin(radians(dipDeg)),
-  ].map((value, axis) => value + sensors.disturbance[axis]);
-  const field = [0, 1, 2].map(
-    axis => east * now.east[axis] + north * now.north[axis] + up * now.up[axis],
-  );
+  const field = toDevice(now, add(earthField(city), sensors.disturbance));
   if (sensors.hasMagnetometer || onIos)
     emit('Magnetometer', part(field, sensors.hasMagnetometer ? 1 : 0));
 
-  // Seen from the device, the world turns the other way.
-  const turns = ['east', 'north', 'up'].map(axis => cross(now[axis], before[axis]));
-  const [x, y, z] = [0, 1, 2].map(axis =>
-    degreesOf(turns.reduce((sum, turn) => sum + turn[axis], 0) / 2 / (STEP_MS / 1000)),
-  );
+  const [x, y, z] = turnRate(before, now, STEP_MS / 1000).map(toDegrees);
   const motion = {
     acceleration: part([0, 0, 0]),
     accelerationIncludingGravity: part(now.up, -G),
