@@ -4,11 +4,12 @@ import { filmsOf } from '../../src/core/media/films';
 import { downloadFilms, useFilmDownloadStore } from '../../src/stores/filmDownloadStore';
 import { loadFilms, removeFilms, useFilmStore, withFilmFolder } from '../../src/stores/filmStore';
 import { watchNetwork } from '../../src/stores/networkStore';
-import { openStoredPack } from '../../src/stores/packStore';
+import { openStoredPack, usePackStore } from '../../src/stores/packStore';
 import { storedRecord, storeRecord } from '../support/app';
 import { files } from '../support/device/files';
 import { network } from '../support/device/network';
 import { storage } from '../support/device/storage';
+import { wakeLock } from '../support/device/wakeLock';
 import { filmBytes, sampleFilms, withFilmHost } from '../support/filmHost';
 import { placeInstalledPack } from '../support/packFixture';
 import { SAMPLE_FOLDER } from '../support/samplePack';
@@ -117,6 +118,22 @@ test('two presses download each film once, and a full disk can be freed', async 
   expect(filmFiles()).toEqual([]);
 });
 
+test('a download keeps the screen awake while it runs, and works if that is refused', async () => {
+  const locksHeld = [];
+  host.fault = (url, response) => {
+    locksHeld.push(wakeLock.tags.size);
+    return url === second.url && response.writeHead(404).end();
+  };
+  await download();
+  await waitFor(() => expect(wakeLock.tags.size).toBe(0));
+  expect(locksHeld).toEqual([1, 1]);
+
+  wakeLock.refuses = true;
+  host.fault = () => false;
+  await download();
+  expect(states()).toEqual(['ready', 'ready']);
+});
+
 describe('at launch', () => {
   const record = (film, name: string, state: string) => ({
     ...film,
@@ -144,6 +161,27 @@ describe('at launch', () => {
     expect(useFilmStore.getState().value).toEqual(JSON.parse(json).value);
     // No tour is open, which says nothing about the films that it has.
     expect(filmFiles()).toHaveLength(1);
+  });
+
+  test('tidying waits for the tour with one subscription', async () => {
+    const { subscribe } = usePackStore;
+    // Subscribing anew from within a listener never ends, so only a few get through.
+    const subscribing = jest
+      .spyOn(usePackStore, 'subscribe')
+      .mockImplementation(listener =>
+        subscribing.mock.calls.length < 5 ? subscribe(listener) : () => {},
+      );
+    put('stray.mp4', new Uint8Array(3));
+    await loadFilms();
+    usePackStore.setState({ tour: undefined });
+    const subscriptions = subscribing.mock.calls.length;
+    subscribing.mockRestore();
+    expect(subscriptions).toBe(1);
+
+    placeInstalledPack(SAMPLE_FOLDER);
+    await openStoredPack();
+    await tidied();
+    expect(filmFiles()).toEqual([]);
   });
 
   test('records are matched with files and with the tour, and leftovers go', async () => {

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { filmsToDownload, totalBytes, type Film } from '../core/media/films';
 import { FILM_FOLDER, type MediaCache } from '../core/model/mediaCache';
 import { downloadFilm, type FilmFailure } from '../services/films/downloadFilm';
+import { keepScreenAwake } from '../services/films/keepScreenAwake';
 import { storage } from '../services/pack/storage';
 import { saveFilmRecord, useFilmStore, withFilmFolder } from './filmStore';
 import { useNetworkStore } from './networkStore';
@@ -77,10 +78,13 @@ export async function downloadFilms(films: readonly Film[], onMobileData: boolea
     leftWifi = true;
     controller.abort();
   });
+  // A phone suspends the app, and so the download, when its screen sleeps.
+  const letScreenSleep = keepScreenAwake('filmDownload');
   const stop = await withFilmFolder(() => saveFilms(films, controller.signal)).catch(
     () => 'notRecorded' as const,
   );
   stopWatching();
+  letScreenSleep();
 
   const onCancel = leftWifi ? 'leftWifi' : undefined;
   useFilmDownloadStore.setState({
