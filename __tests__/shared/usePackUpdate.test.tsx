@@ -56,6 +56,14 @@ test('leaving Wi-Fi stops the download and asks', async () => {
   expect(server.host.zipRequests().filter(request => request.first === 0)).toHaveLength(1);
 });
 
+test('a faulty update on mobile data is not promised for the next start', async () => {
+  server.host.publish({ ...update, manifest: { ...update.manifest, checksum: '0'.repeat(64) } });
+  network.set({ type: 'CELLULAR' });
+  await startApp();
+  await press('Download');
+  expect(await shown(/new version is faulty/)).toBeOnTheScreen();
+});
+
 test.each([
   [/not enough free space/, () => files.setFreeBytes(99)],
   [

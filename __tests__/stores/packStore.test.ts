@@ -177,6 +177,42 @@ describe('an update', () => {
     expect(await app.findUpdate()).toBeUndefined();
   });
 
+  describe('that was refused', () => {
+    const changed = change => ({ ...newer, manifest: { ...newer.manifest, ...change } });
+    async function refuse(pack) {
+      const app = await install(current);
+      server.host.publish(pack);
+      return (await app.installUpdate(await app.findUpdate())).error.cause;
+    }
+    const offeredAtNextLaunch = async () => (await launchPackStore()).findUpdate();
+
+    test.each([
+      ['damaged', changed({ checksum: 'a'.repeat(64) })],
+      ['needsNewerApp', smallPack({ version: 10, content: { formatVersion: 2 } })],
+    ])('as %s is passed over until the manifest changes', async (cause, pack) => {
+      expect(await refuse(pack)).toBe(cause);
+      expect(await offeredAtNextLaunch()).toBeUndefined();
+      server.host.publish(newer);
+      expect(await offeredAtNextLaunch()).toMatchObject({ checksum: newer.manifest.checksum });
+    });
+
+    test('is still tried by a first run', async () => {
+      await refuse({ ...newer, zip: Buffer.from(newer.zip).fill(0, 3000, 3004) });
+      files.reset();
+      await expectWholePack(await install(newer), newer);
+    });
+
+    test.each([
+      ['damaged', 'the zip is half uploaded', { ...newer, zip: newer.zip.subarray(0, 999) }],
+      ['server', 'the zip is missing', newer],
+    ])('as %s is offered again if %s', async (cause, _why, pack) => {
+      server.host.intercept = ({ url }, response) =>
+        cause === 'server' && url.includes('tour-10') && response.writeHead(404).end();
+      expect(await refuse(pack)).toBe(cause);
+      expect(await offeredAtNextLaunch()).toMatchObject({ version: 10 });
+    });
+  });
+
   test('is found behind a cache that keeps every answer', async () => {
     const cache = new Map();
     server.host.intercept = ({ url, isZip }, response, reply) => {

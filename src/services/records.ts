@@ -5,13 +5,15 @@ import { fail, succeed, type Result } from '../core/result';
 
 export type RecordFailure = 'readFailed' | 'newerRecord' | 'writeFailed';
 
+const keyOf = (name: string): string => `timeWindows.${name}`;
+
 /** An absent record is `undefined`; one that cannot be read is a failure. */
 export async function readRecord<Value>(
-  key: string,
+  name: string,
   schema: z.ZodType<Value>,
 ): Promise<Result<Value | undefined, RecordFailure>> {
   try {
-    const text = await AsyncStorage.getItem(key);
+    const text = await AsyncStorage.getItem(keyOf(name));
     if (text === null) return succeed(undefined);
     const { formatVersion, value } = storedRecordSchema.parse(JSON.parse(text));
     if (formatVersion > RECORD_FORMAT_VERSION) return fail('newerRecord');
@@ -22,12 +24,12 @@ export async function readRecord<Value>(
 }
 
 export async function writeRecord<Value>(
-  key: string,
+  name: string,
   value: Value,
 ): Promise<Result<Value, RecordFailure>> {
   try {
     await AsyncStorage.setItem(
-      key,
+      keyOf(name),
       JSON.stringify({ formatVersion: RECORD_FORMAT_VERSION, value }),
     );
     return succeed(value);

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import type { Manifest } from '../core/model/manifest';
+import { isFaultOfPack } from '../core/pack/failure';
 import { readConnection, watchConnection } from '../services/network';
 import { keepAppForOfflineStarts } from '../services/pack/offlinePage';
 import { ask } from '../stores/dialogStore';
@@ -34,7 +35,9 @@ async function offerAndInstall(manifest: Manifest): Promise<void> {
   const { cause } = result.error;
   if (cause === 'diskFull' || cause === 'needsNewerApp') showToast(`install.update.${cause}`);
   // Nobody asked for a download on Wi-Fi, and the tour still works, so that one fails quietly.
-  else if (agreedToMobileData) showToast('install.update.failed');
+  else if (agreedToMobileData) {
+    showToast(isFaultOfPack(result.error) ? 'install.update.refused' : 'install.update.failed');
+  }
 }
 
 /** Once a launch, in the background: fetches a newer pack, which opens at the next launch. */

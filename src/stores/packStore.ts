@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { Manifest } from '../core/model/manifest';
-import { attempt, type InstallFailure } from '../core/pack/failure';
+import { attempt, isFaultOfPack, type InstallFailure } from '../core/pack/failure';
 import { fetchManifest } from '../core/pack/fetchManifest';
 import { packFolder } from '../core/pack/folders';
 import { installPack } from '../core/pack/install';
@@ -12,6 +12,7 @@ import { readConnection } from '../services/network';
 import { manifestAddress } from '../services/pack/address';
 import { packDevice } from '../services/pack/device';
 import { packFileText, packFileUri, type FileUri } from '../services/pack/packFiles';
+import { rememberRefused, wasRefused } from '../services/pack/refusedUpdate';
 import { storageIsUsable } from '../services/pack/storage';
 
 export type FirstInstall =
@@ -76,22 +77,31 @@ export async function installFirstPack(): Promise<void> {
   useInstallStore.setState({ install: { phase: 'failed', failure } });
 }
 
-/** Sweeps leftovers, then looks for a published pack that is newer than all on the device. */
+/** Sweeps leftovers, then looks for a newer published pack that is neither here nor refused. */
 export async function findUpdate(): Promise<Manifest | undefined> {
   const { tour } = usePackStore.getState();
   await attempt(() => packDevice.locks.inTurn(() => sweep(packDevice, tour)));
   const manifest = await publishedManifest();
   if (!tour || !manifest.ok || manifest.value.version <= tour.pack.version) return undefined;
   const waiting = await readTour(packDevice.storage, packFolder(manifest.value));
-  return waiting ? undefined : manifest.value;
+  return waiting || (await wasRefused(manifest.value)) ? undefined : manifest.value;
 }
 
 /** The update opens at the next launch. One that `signal` stops can be resumed. */
-export function installUpdate(
+export async function installUpdate(
   manifest: Manifest,
   signal?: AbortSignal,
 ): Promise<Result<void, InstallFailure>> {
-  return installPack(packDevice, manifest, { open: usePackStore.getState().tour, signal });
+  let receivedBytes = 0;
+  const result = await installPack(packDevice, manifest, {
+    open: usePackStore.getState().tour,
+    signal,
+    onProgress: bytes => (receivedBytes = bytes),
+  });
+  // A zip that is refused before its first byte may still be on its way to the host.
+  if (!result.ok && isFaultOfPack(result.error) && receivedBytes > 0)
+    await rememberRefused(manifest);
+  return result;
 }
 
 /** A file's URI, null if the open pack lacks it, or a promise while a browser is still looking. */

@@ -16,7 +16,6 @@ export function createRecordStore<Value>(
   schema: z.ZodType<Value>,
   empty: Value,
 ): RecordStore<Value> {
-  const key = `timeWindows.${name}`;
   const store = create(() => ({ value: empty }));
   let queue: Promise<unknown> = Promise.resolve();
 
@@ -32,12 +31,12 @@ export function createRecordStore<Value>(
   };
 
   return Object.assign(store, {
-    load: () => enqueue(() => readRecord(key, schema)),
+    load: () => enqueue(() => readRecord(name, schema)),
     // Reading again keeps an unreadable record, and what another browser tab has saved.
     change: (next: (current: Value) => Value) =>
       enqueue(async () => {
-        const stored = await readRecord(key, schema);
-        return stored.ok ? writeRecord(key, next(stored.value ?? empty)) : stored;
+        const stored = await readRecord(name, schema);
+        return stored.ok ? writeRecord(name, next(stored.value ?? empty)) : stored;
       }),
   });
 }

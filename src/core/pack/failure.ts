@@ -21,6 +21,10 @@ export interface InstallFailure {
   detail: string;
 }
 
+/** Whether the fault lies in the pack itself, so that the same pack would fail again. */
+export const isFaultOfPack = ({ cause }: InstallFailure): boolean =>
+  cause === 'damaged' || cause === 'tooLarge' || cause === 'needsNewerApp';
+
 /** Ends an install from any depth. `attempt` turns it into a result. */
 export class Refusal extends Error {
   constructor(

@@ -73,6 +73,7 @@ export const install = bothLanguages({
       later: 'Not now',
       ready: 'The tour’s new version opens the next time you start the app.',
       failed: 'The update did not finish. The app will offer it again at the next start.',
+      refused: 'The tour’s new version is faulty. You keep the one that you have.',
       diskFull: 'There is not enough free space for the tour’s new version.',
       needsNewerApp: 'Update the app to get the tour’s new version.',
     },
@@ -152,6 +153,7 @@ export const install = bothLanguages({
       ready: 'Die neue Fassung der Tour öffnet sich beim nächsten Start der App.',
       failed:
         'Die Aktualisierung wurde nicht fertig. Die App bietet sie beim nächsten Start wieder an.',
+      refused: 'Die neue Fassung der Tour ist fehlerhaft. Du behältst die bisherige.',
       diskFull: 'Für die neue Fassung der Tour ist zu wenig Speicher frei.',
       needsNewerApp: 'Aktualisiere die App, um die neue Fassung der Tour zu bekommen.',
     },
