@@ -1,4 +1,8 @@
 import { spawnSync } from 'node:child_process';
+import { resolve } from 'node:path';
+
+/** npm runs scripts in the project's root, and says in INIT_CWD where it was called. */
+export const fromCaller = (typed: string): string => resolve(process.env.INIT_CWD ?? '.', typed);
 
 /** Runs a shell command in the open, and ends this process if it fails. */
 export function run(command: string, env: Record<string, string> = {}): void {

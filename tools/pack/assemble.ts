@@ -4,6 +4,7 @@ import {
   windowSchema,
   type PackContent,
 } from '../../src/core/model/content';
+import { groupBy } from './lists';
 import type { MediaOrders } from './media/orders';
 import { orderOverlay, orderSource, orderTrack, type Finish, type Scene } from './mediaRows';
 import { valuesOf } from './tables/checkLinks';
@@ -18,16 +19,6 @@ const sceneWindowSchema = windowSchema.pick({
   placeThen: true,
   whyHere: true,
 });
-
-function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item)) ?? [];
-    group.push(item);
-    groups.set(keyOf(item), group);
-  }
-  return groups;
-}
 
 /** Joins the tables and orders their media. The function that it returns gives the content. */
 export function assemble(tables: TourTables, orders: MediaOrders): Finish<PackContent> {

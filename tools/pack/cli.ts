@@ -1,5 +1,5 @@
-import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { fromCaller } from '../run';
 import { manifestPath } from './output/publish';
 import { causeOf, describeProblems, megabytes } from './problems';
 import { publishTour } from './publishTour';
@@ -7,9 +7,6 @@ import { publishTour } from './publishTour';
 const USAGE = `Usage: npm run pack -- FOLDER --out DIR
 Checks the tour in FOLDER and publishes it to DIR. See docs/curating.md.`;
 const PROGRESS_EVERY_MS = 2000;
-
-// npm runs scripts in the project's root, and tells where it was called.
-const fromCaller = (typed: string): string => path.resolve(process.env.INIT_CWD ?? '.', typed);
 
 let shown = { step: '', at: 0 };
 function showProgress(step: string, done?: number, total?: number): void {

@@ -1,8 +1,9 @@
 import { existsSync, readdirSync, realpathSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { fail, succeed, type Result } from '../../src/core/result';
+import { groupBy } from './lists';
 
-export type NotFound = 'missing' | 'outside' | 'ambiguous';
+type NotFound = 'missing' | 'outside' | 'ambiguous';
 
 const fold = (name: string): string => name.normalize('NFC').toLowerCase();
 
@@ -48,11 +49,8 @@ export class Folder {
   private listing(folder: string): Map<string, string[]> {
     const known = this.listings.get(folder);
     if (known) return known;
-    const listing = new Map<string, string[]>();
     const isFolder = existsSync(folder) && statSync(folder).isDirectory();
-    for (const name of isFolder ? readdirSync(folder) : []) {
-      listing.set(fold(name), [...(listing.get(fold(name)) ?? []), name]);
-    }
+    const listing = groupBy(isFolder ? readdirSync(folder) : [], fold);
     this.listings.set(folder, listing);
     return listing;
   }

@@ -1,5 +1,6 @@
 import { PACK_LIMITS } from '../../src/core/model/manifest';
-import { megabytes } from './problems';
+import { totalBytes, type PackFiles } from './packFiles';
+import { megabytes, type Problem } from './problems';
 
 // More than the headers of one entry take in the zip.
 const ZIP_BYTES_A_FILE = 200;
@@ -18,3 +19,11 @@ export const fileLimitProblem = (bytes: number): string | undefined =>
   bytes > PACK_LIMITS.fileBytes
     ? `has ${megabytes(bytes)}, over the limit of ${megabytes(PACK_LIMITS.fileBytes)} a file`
     : undefined;
+
+export function limitProblems({ zipped }: PackFiles): Problem[] {
+  const causes = [
+    { file: 'the tour', message: packLimitProblem(zipped.size, totalBytes(zipped.values())) },
+    ...[...zipped].map(([file, { bytes }]) => ({ file, message: fileLimitProblem(bytes) })),
+  ];
+  return causes.flatMap(({ file, message }) => (message ? { file, message } : []));
+}

@@ -1,10 +1,5 @@
 import { LANGUAGES } from '../../src/core/language';
-import {
-  sourceSchema,
-  type AudioTrack,
-  type Overlay,
-  type Source,
-} from '../../src/core/model/content';
+import type { AudioTrack, Overlay, Source } from '../../src/core/model/content';
 import type { Asset } from './media/cache';
 import {
   isRecipe,
@@ -14,9 +9,8 @@ import {
   type StandInContext,
 } from './media/orders';
 import { totalBytes, type PackFiles } from './packFiles';
-import { quote } from './problems';
-import { checkFields, type Entry } from './tables/checkFields';
-import { readByteCount, readWhole } from './tables/numbers';
+import type { Entry } from './tables/checkFields';
+import { readHostedFilm } from './tables/hostedFilm';
 import type { Row } from './tables/row';
 
 /** Completes a row once its media are prepared, and puts them into the pack. */
@@ -67,24 +61,6 @@ export function orderOverlay(
     referenceCredit: referenceCredit(),
     referenceStandIn: Boolean(reference.standIn),
   });
-}
-
-function readHostedFilm(row: Row): Partial<Source> {
-  const address = row.text('mediaUrls');
-  const url = URL.canParse(address) ? new URL(address) : undefined;
-  if (url?.protocol !== 'https:' || /[|\n]|[\s,;]https?:/i.test(address)) {
-    row.report('mediaUrls', `${quote(address)} must be one address that starts with https://`);
-  } else if (url.username || url.password) {
-    row.report('mediaUrls', 'the address holds a user name or password, which all could read');
-  }
-  for (const column of ['durationSec', 'sizeBytes']) {
-    if (!row.text(column)) row.reportEmpty(column, 'a film at a web address needs it');
-  }
-  const measures = checkFields(row, sourceSchema, {
-    durationSec: row.read('durationSec', readWhole),
-    sizeBytes: row.read('sizeBytes', readByteCount),
-  });
-  return { ...measures, mediaUrls: url && [url.href] };
 }
 
 export function orderSource(

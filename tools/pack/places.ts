@@ -1,12 +1,8 @@
-import { model } from 'geomagnetism';
 import { metresBetween, type LatLng } from '../../src/core/geo';
-import type { MagneticField } from '../../src/core/model/content';
 import type { TourTables } from './tables/readTour';
 
 export const TOUR_RADIUS_M = 50_000;
 const CENTRE_CANDIDATES = 99;
-// The middle of the World Magnetic Model's five years. Today's date would change the checksum daily.
-const FIELD_EPOCH = new Date('2027-07-01T00:00:00Z');
 
 /** Reports windows far from the others, and returns the place of the most central one. */
 export function checkPlaces(windows: TourTables['windows']): LatLng | undefined {
@@ -29,14 +25,4 @@ export function checkPlaces(windows: TourTables['windows']): LatLng | undefined 
     row.report('lat and lng', `this window is far from the others, ${distance}: ${cause}`);
   }
   return { lat: centre.lat, lng: centre.lng };
-}
-
-export function magneticFieldAt({ lat, lng }: LatLng): MagneticField {
-  const { decl, f, incl } = model(FIELD_EPOCH).point([lat, lng]);
-  const tenths = (value: number): number => Number(value.toFixed(1));
-  return {
-    declinationDeg: tenths(decl),
-    strengthMicroTesla: tenths(f / 1000),
-    dipDeg: tenths(incl),
-  };
 }

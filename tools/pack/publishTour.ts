@@ -5,20 +5,21 @@ import { CONTENT_FILE } from '../../src/core/model/manifest';
 import { fail, succeed, type Result } from '../../src/core/result';
 import { assemble } from './assemble';
 import { Folder } from './folder';
-import { fileLimitProblem, packLimitProblem } from './limits';
+import { limitProblems } from './limits';
+import { magneticFieldAt } from './magneticField';
 import { MediaCache } from './media/cache';
 import { MediaOrders } from './media/orders';
 import { neutralFilmThumbnail } from './media/pictures';
 import { prepareOrders } from './media/prepareOrders';
 import { outputProblem, publish, type Release } from './output/publish';
-import { PackFiles, totalBytes } from './packFiles';
-import { checkPlaces, magneticFieldAt } from './places';
+import { PackFiles } from './packFiles';
+import { checkPlaces } from './places';
 import { readPlan } from './plan/readPlan';
 import { inReadingOrder, type Findings, type Problem } from './problems';
 import { checkLinks } from './tables/checkLinks';
 import { readTour } from './tables/readTour';
 
-export interface PublishOptions {
+interface PublishOptions {
   /** The tour folder. */
   folder: string;
   out: string;
@@ -29,21 +30,13 @@ export interface PublishOptions {
   now?: () => number;
 }
 
-export interface Publication extends Release {
+interface Publication extends Release {
   content: PackContent;
   notices: Problem[];
 }
 
 const PROJECT_CACHE = path.join(__dirname, '../../.cache/pack');
 const PLAN_FILE = 'plan.geojson';
-
-function limitProblems({ zipped }: PackFiles): Problem[] {
-  const causes = [
-    { file: 'the tour', message: packLimitProblem(zipped.size, totalBytes(zipped.values())) },
-    ...[...zipped].map(([file, { bytes }]) => ({ file, message: fileLimitProblem(bytes) })),
-  ];
-  return causes.flatMap(({ file, message }) => (message ? { file, message } : []));
-}
 
 /** Checks a tour folder and publishes it, or returns all its problems and leaves `out` alone. */
 export async function publishTour(

@@ -28,7 +28,7 @@ const sensorRow = z
     }
   });
 
-export interface ReplayedBearing {
+interface ReplayedBearing {
   t: number;
   bearingDeg: number;
   trusted: boolean;

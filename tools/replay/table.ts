@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
+import { fromCaller } from '../run';
 
 /** A fault in the command line or in a recording, which the user can mend. */
 export class InputError extends Error {}
@@ -39,8 +39,7 @@ interface Line {
 function readLines(file: string): Line[] {
   const lines: Line[] = [];
   try {
-    // npm runs scripts in the project's root, and says in INIT_CWD where it was called.
-    parse(readFileSync(resolve(process.env.INIT_CWD ?? '', file)), {
+    parse(readFileSync(fromCaller(file)), {
       bom: true,
       trim: true,
       delimiter: [',', ';', '\t'],

@@ -39,7 +39,7 @@ export interface DrawingRecipe extends Landmark {
   secondView: boolean;
 }
 
-export interface SheetRecipe {
+interface SheetRecipe {
   sheet: Sheet;
   languages: Language[];
   /** Drawn on each page that has room. */

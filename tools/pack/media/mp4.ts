@@ -9,7 +9,7 @@ interface Box {
   end: number;
 }
 
-export interface Mp4Track {
+interface Mp4Track {
   /** "vide", "soun" and so on. */
   kind: string;
   codec: string;

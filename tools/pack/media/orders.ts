@@ -1,5 +1,6 @@
 import { standInProblem, STAND_IN_PREFIX, type StandInRequest } from '../../standIns/standIns';
 import { NOT_FOUND, type Folder } from '../folder';
+import { splitList } from '../lists';
 import { quote } from '../problems';
 import type { Row } from '../tables/row';
 import type { Media } from './cache';
@@ -34,12 +35,6 @@ export const isRecipe = (text: string): boolean => text.toLowerCase().startsWith
 
 export const isWebAddress = (text: string): boolean => /^[a-z]+:\/\//i.test(text);
 
-const split = (text: string, marks: RegExp): string[] =>
-  text
-    .split(marks)
-    .map(part => part.trim())
-    .filter(Boolean);
-
 /** Checks the media cells of a tour and collects what they ask for. */
 export class MediaOrders {
   readonly all: MediaOrder[] = [];
@@ -70,8 +65,8 @@ export class MediaOrders {
 
   /** A comma may be part of a file's name, so it only separates where it follows an extension. */
   private namesIn(text: string): string[] {
-    return split(text, /[|\n]/).flatMap(part =>
-      this.find(part).ok ? part : split(part, /(?<=\.[a-z][a-z0-9]{2,3}\s?)[,;]/i),
+    return splitList(text, /[|\n]/).flatMap(part =>
+      this.find(part).ok ? part : splitList(part, /(?<=\.[a-z][a-z0-9]{2,3}\s?)[,;]/i),
     );
   }
 

@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import { fail } from '../../../src/core/result';
 import { makeStandIn } from '../../standIns/standIns';
 import { sizeOf } from '../files';
+import { createLanes } from '../lanes';
 import { fileLimitProblem, packLimitProblem } from '../limits';
 import { causeOf, quote, type Findings } from '../problems';
 import { prepareAudio } from './audio';
@@ -34,23 +35,6 @@ function foreseenLimitProblem(orders: readonly MediaOrder[]): string | undefined
     sizes.size,
     bytes.reduce((sum, size) => sum + size, 0),
   );
-}
-
-/** Runs tasks in a few lanes, one after another in each. */
-function createLanes(count: number): <Value>(task: () => Promise<Value>) => Promise<Value> {
-  const waiting: (() => void)[] = [];
-  let free = count;
-  return async task => {
-    if (free > 0) free -= 1;
-    else await new Promise<void>(resolve => waiting.push(resolve));
-    try {
-      return await task();
-    } finally {
-      const next = waiting.shift();
-      if (next) next();
-      else free += 1;
-    }
-  };
 }
 
 /** Fills each order's `media`, or reports why not. Stops early once the pack is past a limit. */

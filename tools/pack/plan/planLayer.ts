@@ -1,6 +1,6 @@
 import type { PlanGeometry, PlanLayer } from '../../../src/core/model/streetPlan';
 
-export type Tags = Record<string, unknown>;
+type Tags = Record<string, unknown>;
 
 const words = (list: string): Set<unknown> => new Set(list.split(' '));
 

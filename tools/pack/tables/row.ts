@@ -1,11 +1,12 @@
 import type { Bilingual } from '../../../src/core/language';
 import type { Result } from '../../../src/core/result';
+import { splitList } from '../lists';
 import type { Findings } from '../problems';
 import { inBothLanguages } from './columns';
 
 export type CellReader<Value> = (text: string) => Result<Value, string>;
 
-export interface TableContext {
+interface TableContext {
   file: string;
   headerRow: number;
   findings: Findings;
@@ -33,8 +34,7 @@ export class Row {
   }
 
   list(column: string): string[] {
-    const parts = this.text(column).split(/[|,;\n]/);
-    return parts.map(part => part.trim()).filter(Boolean);
+    return splitList(this.text(column), /[|,;\n]/);
   }
 
   /** Undefined where the cell is empty or wrong. */

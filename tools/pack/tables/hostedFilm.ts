@@ -1,0 +1,24 @@
+import { sourceSchema, type Source } from '../../../src/core/model/content';
+import { quote } from '../problems';
+import { checkFields } from './checkFields';
+import { readByteCount, readWhole } from './numbers';
+import type { Row } from './row';
+
+/** A film that stays at its web address, so the row must state what a file would tell. */
+export function readHostedFilm(row: Row): Partial<Source> {
+  const address = row.text('mediaUrls');
+  const url = URL.canParse(address) ? new URL(address) : undefined;
+  if (url?.protocol !== 'https:' || /[|\n]|[\s,;]https?:/i.test(address)) {
+    row.report('mediaUrls', `${quote(address)} must be one address that starts with https://`);
+  } else if (url.username || url.password) {
+    row.report('mediaUrls', 'the address holds a user name or password, which all could read');
+  }
+  for (const column of ['durationSec', 'sizeBytes']) {
+    if (!row.text(column)) row.reportEmpty(column, 'a film at a web address needs it');
+  }
+  const measures = checkFields(row, sourceSchema, {
+    durationSec: row.read('durationSec', readWhole),
+    sizeBytes: row.read('sizeBytes', readByteCount),
+  });
+  return { ...measures, mediaUrls: url && [url.href] };
+}
