@@ -8,6 +8,7 @@ import { unzipSync } from 'fflate';
 import { contentSchema } from '../../../src/core/model/content';
 import { findLinkProblems } from '../../../src/core/model/links';
 import { manifestSchema } from '../../../src/core/model/manifest';
+import { keepOnlyCurrentRelease } from '../../../tools/pack/output/currentRelease';
 import { draftTour, snapshot } from './draftTour';
 import { greyFilm } from './mediaFiles';
 
@@ -146,6 +147,22 @@ test("old zips and films go in time, and other people's files never", async () =
   assert.deepEqual(present(), new Set([...always, ...films]));
   await tour.publish(onDay(200));
   assert.deepEqual(present(), new Set([...always, ...films.slice(2)]));
+});
+
+test('a copy for a built site keeps only the manifest, its zip and its films', async () => {
+  const tour = await draftTour();
+  await setFilm(tour, 10);
+  await tour.publish();
+  await setFilm(tour, 200);
+  const { manifest, content } = await tour.publish();
+  const site = `${tour.home}/site`;
+  fs.cpSync(tour.out, site, { recursive: true });
+  await keepOnlyCurrentRelease(site);
+  assert.deepEqual(Object.keys(snapshot(site)).sort(), [
+    content.sources[0].mediaUrls[0],
+    'manifest.json',
+    manifest.url,
+  ]);
 });
 
 test("a web site's own manifest.json is not overwritten", async () => {

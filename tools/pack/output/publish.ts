@@ -26,7 +26,7 @@ export interface Release {
 
 export const manifestPath = (out: string): string => path.join(out, 'manifest.json');
 
-const readManifest = async (out: string): Promise<Manifest | undefined> =>
+export const readManifest = async (out: string): Promise<Manifest | undefined> =>
   manifestSchema.safeParse(await readJson(manifestPath(out))).data;
 
 /** Web sites have a manifest.json of their own, which must not be overwritten. */
