@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { planCredit } from '../../../tools/pack/plan/planCredit';
 import { draftTour } from './draftTour';
 
 const POINT = [12.136, 50.495];
@@ -78,4 +79,17 @@ for (const [text, pattern] of [
     tour.write('plan/a.geojson', text);
     await tour.refuses(pattern);
   });
+}
+
+const OSM = '© OpenStreetMap contributors';
+for (const [typed, attributions, expected] of [
+  [OSM, [`${OSM}, ODbL 1.0`, `${OSM}, ODbL 1.0`], `${OSM}; ODbL 1.0`],
+  ['', [OSM, `${OSM}, ODbL 1.0`], `${OSM}; ODbL 1.0`],
+  ['', [`${OSM}, ODbL 1.0`, OSM], `${OSM}, ODbL 1.0`],
+  ['© OpenStreetMap-Mitwirkende', [`Map data ${OSM}`], '© OpenStreetMap-Mitwirkende'],
+  [OSM, [`© OpenMapTiles ${OSM}`], `${OSM}; © OpenMapTiles`],
+  ['Museum', [OSM, 'City; CC BY 4.0'], `Museum; ${OSM}; City; CC BY 4.0`],
+]) {
+  test(`"${typed}" and ${attributions.join(' and ')} name each holder once`, () =>
+    assert.equal(planCredit(typed, attributions), expected));
 }

@@ -8,6 +8,7 @@ import { TOUR_RADIUS_M } from '../places';
 import { causeOf, quote, type Findings } from '../problems';
 import type { Row } from '../tables/row';
 import { collectionSchema, simpleGeometries } from './geoJson';
+import { planCredit } from './planCredit';
 import { guessLayer } from './planLayer';
 
 interface PlanFile {
@@ -88,12 +89,8 @@ export function readPlan(
     });
   if (files.length === 0) return undefined;
 
-  let credit = row?.text('planCredit') ?? '';
-  for (const { attribution } of files) {
-    if (attribution && !credit.includes(attribution)) {
-      credit = [credit, attribution].filter(Boolean).join('; ');
-    }
-  }
+  const attributions = files.flatMap(file => file.attribution ?? []);
+  const credit = planCredit(row?.text('planCredit') ?? '', attributions);
   if (!credit) row?.reportEmpty('planCredit', 'the street plan needs a credit');
   const depth = (feature: PlanFeature): number => PLAN_LAYERS.indexOf(feature.properties.layer);
   const features = files.flatMap(file => file.features).sort((a, b) => depth(a) - depth(b));
