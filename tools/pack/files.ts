@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream, statSync } from 'node:fs';
+import { createReadStream, readdirSync, readFileSync, statSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -15,11 +15,23 @@ export async function hashFile(file: string): Promise<string> {
   return hash.digest('hex');
 }
 
+/** Of the code in a folder and of `others`, so that a change to them makes a cache's entries stale. */
+export function hashCode(folder: string, others: string[] = []): string {
+  const sources = readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter(name => name.endsWith('.ts'))
+    .sort()
+    .map(name => path.join(folder, name));
+  return sha256(Buffer.concat([...sources, ...others].map(file => readFileSync(file))));
+}
+
 /** The part of a hash that names a file. */
 export const shortHash = (hash: string): string => hash.slice(0, 20);
 
 export const sizeOf = (file: string): number | undefined =>
   statSync(file, { throwIfNoEntry: false })?.size;
+
+export const isMissingFile = (error: unknown): boolean =>
+  (error as NodeJS.ErrnoException).code === 'ENOENT';
 
 /** Undefined where the file is missing or is not JSON. */
 export const readJson = (file: string): Promise<unknown> =>
@@ -43,12 +55,15 @@ export async function writeAtomically<Written extends { name: string }>(
   }
 }
 
-export async function writeJson(file: string, value: unknown): Promise<void> {
+export async function writeWhole(file: string, data: string | Uint8Array): Promise<void> {
   await writeAtomically(path.dirname(file), async temporary => {
-    await writeFile(temporary, `${JSON.stringify(value, undefined, 2)}\n`);
+    await writeFile(temporary, data);
     return { name: path.basename(file) };
   });
 }
+
+export const writeJson = (file: string, value: unknown): Promise<void> =>
+  writeWhole(file, `${JSON.stringify(value, undefined, 2)}\n`);
 
 /** Removes what a killed run left behind, and spares what a running one is writing. */
 export async function removeAbandonedFiles(folder: string): Promise<void> {

@@ -4,6 +4,7 @@ import { contentSchema, type PackContent } from '../../src/core/model/content';
 import { CONTENT_FILE } from '../../src/core/model/manifest';
 import { fail, succeed, type Result } from '../../src/core/result';
 import { assemble } from './assemble';
+import { isMissingFile } from './files';
 import { Folder } from './folder';
 import { limitProblems } from './limits';
 import { magneticFieldAt } from './magneticField';
@@ -37,11 +38,9 @@ interface Publication extends Release {
 
 const PROJECT_CACHE = path.join(__dirname, '../../.cache/pack');
 const PLAN_FILE = 'plan.geojson';
+const MOST_ATTEMPTS = 3;
 
-/** Checks a tour folder and publishes it, or returns all its problems and leaves `out` alone. */
-export async function publishTour(
-  options: PublishOptions,
-): Promise<Result<Publication, Problem[]>> {
+async function build(options: PublishOptions): Promise<Result<Publication, Problem[]>> {
   const { out, onProgress, cacheFolder = PROJECT_CACHE, now = Date.now } = options;
   if (!statSync(options.folder, { throwIfNoEntry: false })?.isDirectory()) {
     return fail([{ file: options.folder, message: 'is not a folder' }]);
@@ -84,4 +83,18 @@ export async function publishTour(
 
   const release = await publish(out, files, cache, now());
   return succeed({ ...release, content, notices: inReadingOrder(findings.notices) });
+}
+
+/** Checks a tour folder and publishes it, or returns all its problems and leaves `out` alone. */
+export async function publishTour(
+  options: PublishOptions,
+): Promise<Result<Publication, Problem[]>> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await build(options);
+    } catch (error) {
+      // The caches may be deleted in mid-build. The next attempt makes their files again.
+      if (!isMissingFile(error) || attempt === MOST_ATTEMPTS) throw error;
+    }
+  }
 }

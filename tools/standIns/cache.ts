@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { hashCode, readJson, sha256, shortHash, writeJson, writeWhole } from '../pack/files';
+import { createLanes } from '../pack/lanes';
 import type { StandInSlot } from './request';
 
 /** File names and their bytes. */
@@ -10,48 +10,40 @@ type Files = Record<string, Uint8Array>;
 const ROOT = join(__dirname, '..', '..');
 const CACHE = join(ROOT, '.cache', 'stand-ins');
 
-/** A change to the generator, to the dates' wording or to a library makes every entry stale. */
-const generatorHash = [
-  ...readdirSync(__dirname, { recursive: true, encoding: 'utf8' })
-    .filter(name => name.endsWith('.ts'))
-    .sort()
-    .map(name => join(__dirname, name)),
-  ...['src/core/dates.ts', 'src/core/texts/dates.ts', 'package.json'].map(name => join(ROOT, name)),
-].reduce((hash, file) => hash.update(readFileSync(file)), createHash('sha256'));
+/** Stand-ins also depend on the dates' wording and on the libraries. */
+const GENERATOR = hashCode(
+  __dirname,
+  ['src/core/dates.ts', 'src/core/texts/dates.ts', 'package.json'].map(name => join(ROOT, name)),
+);
 
-const lanes = new Map<StandInSlot, Promise<unknown>>();
+// One thing at a time in each slot bounds the memory, and lets sharp's threads draw while this one encodes.
+const LANES = {
+  photo: createLanes(1),
+  document: createLanes(1),
+  film: createLanes(1),
+  audio: createLanes(1),
+};
 
-/** The folder appears whole or not at all, so that builds can run side by side. */
-async function publish(folder: string, files: Files): Promise<void> {
-  await mkdir(CACHE, { recursive: true });
-  const draft = await mkdtemp(`${folder}.draft-`);
-  try {
-    for (const [name, bytes] of Object.entries(files)) await writeFile(join(draft, name), bytes);
-    await rename(draft, folder);
-  } catch (error) {
-    await rm(draft, { recursive: true, force: true });
-    const anotherBuildWasFirst = existsSync(folder);
-    if (!anotherBuildWasFirst) throw error;
-  }
+/** An entry counts only while all the files on its list are there. The list is written last. */
+async function fill(folder: string, make: () => Promise<Files>): Promise<string[]> {
+  const list = join(folder, 'files.json');
+  const listed = (await readJson(list)) as string[] | undefined;
+  if (listed?.every(name => existsSync(join(folder, name)))) return listed;
+
+  const files = await make();
+  for (const [name, bytes] of Object.entries(files)) await writeWhole(join(folder, name), bytes);
+  const names = Object.keys(files).sort();
+  await writeJson(list, names);
+  return names;
 }
 
-/**
- * The paths, sorted by name, of the files that `make` gives; `input` is all that they depend on.
- * Each slot makes one thing at a time. That bounds the memory, and lets sharp's threads draw while
- * this one encodes.
- */
+/** The paths, sorted by name, of the files that `make` gives; `input` is all that they depend on. */
 export async function cached(
   slot: StandInSlot,
   input: unknown,
   make: () => Promise<Files>,
 ): Promise<string[]> {
-  const key = generatorHash.copy().update(JSON.stringify(input)).digest('hex').slice(0, 24);
-  const folder = join(CACHE, `${slot}-${key}`);
-  const fill = async (): Promise<void> => {
-    if (!existsSync(folder)) await publish(folder, await make());
-  };
-  const filled = (lanes.get(slot) ?? Promise.resolve()).then(fill, fill);
-  lanes.set(slot, filled);
-  await filled;
-  return (await readdir(folder)).sort().map(name => join(folder, name));
+  const folder = join(CACHE, `${slot}-${shortHash(sha256(JSON.stringify([GENERATOR, input])))}`);
+  const names = await LANES[slot](() => fill(folder, make));
+  return names.map(name => join(folder, name));
 }

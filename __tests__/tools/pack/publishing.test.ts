@@ -125,6 +125,26 @@ test('a damaged zip, a lost film and an emptied cache are all made good', async 
   assert.ok(fs.existsSync(`${tour.out}/${first.content.sources[0].mediaUrls[0]}`));
 });
 
+for (const [moment, isNow] of [
+  ['media are prepared', (step, done) => step === 'Preparing media' && done === 3],
+  ['the pack is written', step => step === 'Writing the pack'],
+]) {
+  test(`a cache that is deleted while ${moment} gives the same pack`, async () => {
+    const [calm, disturbed] = [await draftTour(), await draftTour()];
+    for (const tour of [calm, disturbed]) await setFilm(tour, 10);
+    let deleted = false;
+    const onProgress = (step, done) => {
+      if (deleted || !isNow(step, done)) return;
+      deleted = true;
+      fs.renameSync(`${disturbed.home}/cache`, `${disturbed.home}/bin`);
+    };
+    const published = await disturbed.publish({ onProgress });
+    assert.ok(deleted);
+    assert.deepEqual(disturbed.unzip(published), calm.unzip(await calm.publish()));
+    assert.ok(fs.existsSync(`${disturbed.out}/${published.content.sources[0].mediaUrls[0]}`));
+  });
+}
+
 test("old zips and films go in time, and other people's files never", async () => {
   const tour = await draftTour();
   const foreign = ['index.html', 'pack-1-abc.zip', 'films/0123456789abcdef0123.mp4'];

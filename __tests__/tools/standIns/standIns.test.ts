@@ -86,3 +86,13 @@ test('the cache makes an entry once, and keeps nothing of a failure', async () =
   assert.equal(made, 1);
   rmSync(dirname(first[0]), { recursive: true });
 });
+
+test('a document that has lost a page in the cache is made again', async () => {
+  const request = requestFor('document', 'story de en', `Lost page ${process.pid}`);
+  const pages = async () => (await makeStandIn(request)).files.map(file => readFileSync(file));
+  const whole = await pages();
+  const { files } = await makeStandIn(request);
+  rmSync(files[1]);
+  assert.deepEqual(await pages(), whole);
+  rmSync(dirname(files[0]), { recursive: true });
+});

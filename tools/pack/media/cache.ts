@@ -1,9 +1,10 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { succeed, type Result } from '../../../src/core/result';
 import {
+  hashCode,
   hashFile,
   readJson,
   sha256,
@@ -32,14 +33,7 @@ export interface Media {
 
 export type Prepared = Promise<Result<Media, string>>;
 
-// A change to the code in this folder, or to the image library, makes every entry stale.
-const MAKER = sha256(
-  JSON.stringify(sharp.versions) +
-    readdirSync(__dirname)
-      .filter(name => name.endsWith('.ts'))
-      .map(name => readFileSync(path.join(__dirname, name), 'utf8'))
-      .join(''),
-);
+const MAKER = [hashCode(__dirname), sharp.versions];
 
 export class MediaCache {
   constructor(readonly folder: string) {}

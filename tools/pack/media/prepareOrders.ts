@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { fail } from '../../../src/core/result';
 import { makeStandIn } from '../../standIns/standIns';
-import { sizeOf } from '../files';
+import { isMissingFile, sizeOf } from '../files';
 import { createLanes } from '../lanes';
 import { fileLimitProblem, packLimitProblem } from '../limits';
 import { causeOf, quote, type Findings } from '../problems';
@@ -65,7 +65,7 @@ export async function prepareOrders(
     const prepared = await cache
       .remember(treatment, file, () => TREATMENTS[treatment](cache, file))
       .catch((error: NodeJS.ErrnoException) => {
-        if (error.path !== file) throw error;
+        if (error.path !== file || isMissingFile(error)) throw error;
         return fail(`cannot be read (${causeOf(error)})`);
       });
     if (prepared.ok && treatment !== 'prepareFilm') weigh(prepared.value);
