@@ -1,9 +1,10 @@
-import { existsSync, readdirSync, realpathSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, realpathSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { fail, succeed, type Result } from '../../src/core/result';
+import { fileLimitProblem } from './limits';
 import { groupBy } from './lists';
 
-type NotFound = 'missing' | 'outside' | 'ambiguous';
+type NotFound = 'missing' | 'folder' | 'outside' | 'ambiguous';
 
 const fold = (name: string): string => name.normalize('NFC').toLowerCase();
 
@@ -35,9 +36,18 @@ export class Folder {
       if (another !== undefined) return fail('ambiguous');
       file = path.join(file, match);
     }
-    if (!existsSync(file) || !statSync(file).isFile()) return fail('missing');
+    const stats = statSync(file, { throwIfNoEntry: false });
+    if (!stats?.isFile()) return fail(stats?.isDirectory() ? 'folder' : 'missing');
     const real = realpathSync(file);
     return real.startsWith(realpathSync(this.root) + path.sep) ? succeed(real) : fail('outside');
+  }
+
+  /** The bytes of a table or plan file, or why not. `place` is this folder's name in a message. */
+  read(name: string, place: string): Result<Buffer, string> {
+    const found = this.find(name);
+    if (!found.ok) return fail(`${NOT_FOUND[found.error]} ${place}`);
+    const tooLarge = fileLimitProblem(statSync(found.value).size);
+    return tooLarge ? fail(tooLarge) : succeed(readFileSync(found.value));
   }
 
   private matches(folder: string, name: string): string[] {
@@ -58,6 +68,7 @@ export class Folder {
 
 export const NOT_FOUND: Record<NotFound, string> = {
   missing: 'is missing from',
+  folder: 'names a folder, not a file, in',
   outside: 'lies outside',
   ambiguous: 'fits several files that differ only in letter case in',
 };

@@ -46,7 +46,7 @@ async function build(options: PublishOptions): Promise<Result<Publication, Probl
     return fail([{ file: options.folder, message: 'is not a folder' }]);
   }
   const folder = new Folder(path.resolve(options.folder));
-  const occupied = await outputProblem(out);
+  const occupied = await outputProblem(out, options.folder);
   const findings: Findings = { problems: occupied ? [occupied] : [], notices: [] };
 
   onProgress?.('Checking the tables');

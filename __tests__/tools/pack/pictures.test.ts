@@ -114,7 +114,7 @@ test('a cut-off picture and a drawing format are refused', async () => {
     '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
   );
   await tour.refuses(
-    /"heute\/Markt.jpg" is not a JPEG, PNG or TIFF/,
+    /"heute\/Markt.jpg" is not a JPEG, PNG, TIFF or WebP/,
     /"seite-1.png" cannot be read/,
   );
 });

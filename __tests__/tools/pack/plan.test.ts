@@ -68,6 +68,7 @@ test('a stated layer wins, Multi geometries are split and coordinates rounded', 
 const street = (coordinates, layer = 'street') => [feature('LineString', coordinates, { layer })];
 for (const [text, pattern] of [
   ['{"type":', /^plan\/a.geojson: is not GeoJSON/],
+  [Buffer.from(collection(street(LINE), { name: 'Straße' }), 'latin1'), /is not GeoJSON .*utf-8/],
   ['[]', /^plan\/a.geojson: is not a GeoJSON FeatureCollection/],
   [collection(street([[318_000, 5_690_000], POINT])), /feature 1: .* export it as WGS 84/],
   [collection(street(LINE, 'stret')), /feature 1: the layer "stret" is none of/],
@@ -80,6 +81,14 @@ for (const [text, pattern] of [
     await tour.refuses(pattern);
   });
 }
+
+test('a plan in another format is refused, unless its export lies beside it', async () => {
+  const tour = await draftTour();
+  tour.write('plan/map.osm', '<osm/>');
+  await tour.refuses(/^plan\/map.osm: cannot be read: export it as GeoJSON/);
+  tour.write('plan/map.geojson', collection(street(LINE)));
+  assert.ok((await tour.publish()).content.streetPlan);
+});
 
 const OSM = '© OpenStreetMap contributors';
 for (const [typed, attributions, expected] of [

@@ -34,6 +34,7 @@ const FAULTS = [
   ['overlays', 0, { bearingDeg: '' }, /row 2, column bearingDeg: is empty/],
   ['overlays', 0, { credit: '' }, /row 2, column credit: is empty, but it needs a credit/],
   ['overlays', 0, { imageUrl: 'x.jpg' }, /row 2, column imageUrl: "x.jpg" is missing from media/],
+  ['overlays', 0, { imageUrl: 'heute' }, /row 2, column imageUrl: "heute" names a folder/],
   ['overlays', 0, { imageUrl: '../tour.csv' }, /row 2, column imageUrl: .* lies outside media/],
   ['overlays', 0, { imageUrl: 'C:\\a.jpg' }, /row 2, column imageUrl: .* lies outside media/],
   ['overlays', 0, { imageUrl: 'https://example.org/a.jpg' }, /imageUrl: .* is a web address/],
@@ -41,6 +42,12 @@ const FAULTS = [
   ['sources', 1, { id: 'foto' }, /row 3, column id: an earlier row has the id "foto"/],
   ['sources', 1, { id: 'a/b' }, /row 3, column id: "a\/b" must be 1-80 letters/],
   ['sources', 1, { type: 'letter' }, /row 3, column type: "letter" must be document or photo/],
+  [
+    'sources',
+    0,
+    { type: 'film', mediaUrls: 'https://youtu.be/x', durationSec: '9', sizeBytes: '9' },
+    /row 2, column mediaUrls: .* is a web page/,
+  ],
   ['tour', 1, {}, /row 3.*only one row/],
 ];
 for (const [table, index, cells, pattern] of FAULTS) {

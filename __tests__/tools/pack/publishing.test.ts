@@ -9,6 +9,7 @@ import { contentSchema } from '../../../src/core/model/content';
 import { findLinkProblems } from '../../../src/core/model/links';
 import { manifestSchema } from '../../../src/core/model/manifest';
 import { keepOnlyCurrentRelease } from '../../../tools/pack/output/currentRelease';
+import { publishTour } from '../../../tools/pack/publishTour';
 import { draftTour, snapshot } from './draftTour';
 import { greyFilm } from './mediaFiles';
 
@@ -190,6 +191,19 @@ test("a web site's own manifest.json is not overwritten", async () => {
   fs.mkdirSync(tour.out);
   fs.writeFileSync(`${tour.out}/manifest.json`, '{"name":"Museum"}');
   await tour.refuses(/manifest.json: is not a pack's manifest/);
+});
+
+test('the tour itself is never inside the folder that gets uploaded', async () => {
+  const tour = await draftTour();
+  for (const out of [tour.folder, tour.home]) {
+    const { error } = await publishTour({
+      folder: tour.folder,
+      out,
+      cacheFolder: `${tour.home}/cache`,
+    });
+    assert.match(error[0].message, /holds the tour/);
+  }
+  for (const out of [`${tour.folder}/published`, `${tour.home}/to`]) await tour.publish({ out });
 });
 
 test('builds that share a cache and a folder at once leave a whole pack', async () => {

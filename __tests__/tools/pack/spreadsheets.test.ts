@@ -56,6 +56,14 @@ test('any cells come back as typed, also from a very short Windows-1252 file', (
   );
 });
 
+test('a short table of prose with few umlauts is read rightly without a byte order mark', () => {
+  const row = ['Köln', 'Ein Rundgang der Stadt und des Vereins für die Geschichte'];
+  for (const charset of ['utf-8', 'windows-1252']) {
+    const bytes = iconv.encode(`city_de,credits_de\n${row.join()}\n`, charset);
+    assert.deepEqual(readSheet(bytes, ['city_de']).value.rows[0].cells, row);
+  }
+});
+
 test('rows count as the spreadsheet shows them', async () => {
   const tour = await draftTour();
   tour.tables.subjects[2].date = '31.11.1989';
@@ -96,15 +104,29 @@ test('a misspelt or doubled column is refused, as its texts would be lost', asyn
 test('a surplus column or table is left out with a notice', async () => {
   const tour = await draftTour();
   tour.edit('themes', 0, { owner: 'X' });
-  tour.write('track.csv', 'id');
+  tour.write('budget.csv', 'id');
   const { notices } = await tour.publish();
   assert.deepEqual(
     notices.map(({ file, column }) => [file, column]),
     [
+      ['budget.csv', undefined],
       ['themes.csv', 'owner'],
-      ['track.csv', undefined],
     ],
   );
+});
+
+for (const name of ['sources.xlsx', 'My tour - Sources.csv', 'source.csv', 'sources.csv.txt']) {
+  test(`a table saved as "${name}" is refused, not left out`, async () => {
+    const tour = await draftTour();
+    fs.renameSync(`${tour.folder}/sources.csv`, `${tour.folder}/${name}`);
+    await tour.refuses(new RegExp(`^sources.csv: is missing, but there is "${name}"`));
+  });
+}
+
+test('a workbook may lie beside its table', async () => {
+  const tour = await draftTour();
+  tour.write('sources.xlsx', 'PK');
+  assert.equal((await tour.publish()).content.sources.length, tour.tables.sources.length);
 });
 
 test('a missing column is one problem, not one a row', async () => {
@@ -127,9 +149,15 @@ test('what a spreadsheet has mangled is refused', async () => {
 });
 
 test('another character set is refused, not misread', async () => {
-  for (const charset of ['macintosh', 'cp850', 'utf-16']) {
+  for (const [charset, city] of [
+    ['macintosh', 'Müsterhausen'],
+    ['macintosh', 'Gießen'],
+    ['cp850', 'Müsterhausen'],
+    ['cp850', 'Gräfenhain'],
+    ['utf-16', 'Müsterhausen'],
+  ]) {
     const tour = await draftTour();
-    tour.write('tour.csv', iconv.encode('city_de;credits_de\r\nMüsterhausen;Test', charset));
+    tour.write('tour.csv', iconv.encode(`city_de;credits_de\r\n${city};Test`, charset));
     await tour.refuses(/^tour.csv.*"CSV UTF-8"/);
   }
 });

@@ -7,6 +7,7 @@ import type { Asset, MediaCache, Prepared } from './cache';
 import { previewPages } from './tiff';
 
 const FORMATS = ['jpeg', 'png', 'tiff', 'webp'];
+const A_PICTURE = 'a JPEG, PNG, TIFF or WebP picture';
 const PICTURE = { longestSide: 2048, quality: 82, mozjpeg: false };
 // The slower encoder saves a quarter, and is quick enough at this size.
 const THUMBNAIL = { longestSide: 400, quality: 70, mozjpeg: true };
@@ -45,7 +46,7 @@ export async function preparePicture(cache: MediaCache, file: string): Prepared 
   const pages: Buffer[] = [];
   try {
     const scan = await open(file).metadata();
-    if (!FORMATS.includes(scan.format)) return fail('is not a JPEG, PNG or TIFF picture');
+    if (!FORMATS.includes(scan.format)) return fail(`is not ${A_PICTURE}`);
     const pageCount = scan.format === 'tiff' ? (scan.pages ?? 1) : 1;
     if (pageCount > MOST_PAGES) return fail(`has more than ${MOST_PAGES} pages`);
     const previews = pageCount > 1 ? await previewPages(file, pageCount) : new Set();
@@ -53,7 +54,7 @@ export async function preparePicture(cache: MediaCache, file: string): Prepared 
       if (!previews.has(page)) pages.push(await toJpeg(open(file, page), PICTURE));
     }
   } catch (error) {
-    return fail(`cannot be read as a JPEG, PNG or TIFF picture (${causeOf(error)})`);
+    return fail(`cannot be read as ${A_PICTURE} (${causeOf(error)})`);
   }
   const files: Asset[] = [];
   for (const page of pages) files.push(await cache.storeBytes('.jpg', page));

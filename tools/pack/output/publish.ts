@@ -29,11 +29,19 @@ export const manifestPath = (out: string): string => path.join(out, 'manifest.js
 export const readManifest = async (out: string): Promise<Manifest | undefined> =>
   manifestSchema.safeParse(await readJson(manifestPath(out))).data;
 
-/** Web sites have a manifest.json of their own, which must not be overwritten. */
-export async function outputProblem(out: string): Promise<Problem | undefined> {
+/** Why the tour in `folder` must not be published to `out`. */
+export async function outputProblem(out: string, folder: string): Promise<Problem | undefined> {
+  if (
+    path.join(path.resolve(folder), path.sep).startsWith(path.join(path.resolve(out), path.sep))
+  ) {
+    const message =
+      'holds the tour, whose originals and notes would be uploaded: choose another --out';
+    return { file: out, message };
+  }
   if (statSync(out, { throwIfNoEntry: false })?.isFile()) {
     return { file: out, message: 'is a file, but --out needs a folder' };
   }
+  // Web sites have a manifest.json of their own, which must not be overwritten.
   if (sizeOf(manifestPath(out)) === undefined || (await readManifest(out))) return undefined;
   const message = "is not a pack's manifest: remove it, or publish to another folder";
   return { file: manifestPath(out), message };

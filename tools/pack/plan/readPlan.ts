@@ -1,9 +1,7 @@
-import { readFileSync, statSync } from 'node:fs';
 import { metresBetween, type LatLng } from '../../../src/core/geo';
 import { PLAN_LAYERS, type PlanFeature, type StreetPlan } from '../../../src/core/model/streetPlan';
 import { fail, succeed, type Result } from '../../../src/core/result';
-import { NOT_FOUND, type Folder } from '../folder';
-import { fileLimitProblem } from '../limits';
+import type { Folder } from '../folder';
 import { TOUR_RADIUS_M } from '../places';
 import { causeOf, quote, type Findings } from '../problems';
 import type { Row } from '../tables/row';
@@ -11,18 +9,19 @@ import { collectionSchema, simpleGeometries } from './geoJson';
 import { planCredit } from './planCredit';
 import { guessLayer } from './planLayer';
 
+const GEOJSON = /\.(geo)?json$/i;
+const OTHER_MAP_FORMATS = /\.(kml|kmz|shp|gpkg|gpx|osm|pbf|dxf|svg|pdf|zip)$/i;
+
 interface PlanFile {
   features: PlanFeature[];
   attribution?: string;
 }
 
 function readJsonFile(folder: Folder, name: string): Result<unknown, string> {
-  const found = folder.find(name);
-  if (!found.ok) return fail(`${NOT_FOUND[found.error]} plan/`);
-  const tooLarge = fileLimitProblem(statSync(found.value).size);
-  if (tooLarge) return fail(tooLarge);
+  const bytes = folder.read(name, 'plan/');
+  if (!bytes.ok) return bytes;
   try {
-    return succeed(JSON.parse(new TextDecoder().decode(readFileSync(found.value))));
+    return succeed(JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes.value)));
   } catch (error) {
     return fail(`is not GeoJSON (${causeOf(error)})`);
   }
@@ -71,22 +70,25 @@ export function readPlan(
   findings: Findings,
 ): { plan: StreetPlan; credit: string } | undefined {
   const { row, centre } = tour;
-  const files = folder
-    .names()
-    .filter(name => /\.(geo)?json$/i.test(name))
-    .flatMap(name => {
-      const file = `plan/${name}`;
-      const read = readPlanFile(folder, name);
-      if (!read.ok) findings.problems.push({ file, message: read.error });
-      else if (read.value.features.length === 0) {
-        findings.notices.push({ file, message: 'has nothing that the plan shows' });
-      } else if (centre && !read.value.features.some(feature => isNear(centre, feature))) {
-        const cause =
-          'it shows another city, or latitude and longitude are swapped here or in windows.csv';
-        findings.problems.push({ file, message: `lies far from the windows: ${cause}` });
-      } else return read.value;
-      return [];
-    });
+  const names = folder.names().filter(name => GEOJSON.test(name));
+  const unexported = folder.names().find(name => OTHER_MAP_FORMATS.test(name));
+  if (unexported && names.length === 0) {
+    const message = 'cannot be read: export it as GeoJSON (WGS 84)';
+    findings.problems.push({ file: `plan/${unexported}`, message });
+  }
+  const files = names.flatMap(name => {
+    const file = `plan/${name}`;
+    const read = readPlanFile(folder, name);
+    if (!read.ok) findings.problems.push({ file, message: read.error });
+    else if (read.value.features.length === 0) {
+      findings.notices.push({ file, message: 'has nothing that the plan shows' });
+    } else if (centre && !read.value.features.some(feature => isNear(centre, feature))) {
+      const cause =
+        'it shows another city, or latitude and longitude are swapped here or in windows.csv';
+      findings.problems.push({ file, message: `lies far from the windows: ${cause}` });
+    } else return read.value;
+    return [];
+  });
   if (files.length === 0) return undefined;
 
   const attributions = files.flatMap(file => file.attribution ?? []);

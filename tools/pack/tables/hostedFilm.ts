@@ -4,6 +4,8 @@ import { checkFields } from './checkFields';
 import { readByteCount, readWhole } from './numbers';
 import type { Row } from './row';
 
+const VIDEO_PORTAL = /^(www\.|m\.)?(youtube\.com|youtu\.be|vimeo\.com)$/;
+
 /** A film that stays at its web address, so the row must state what a file would tell. */
 export function readHostedFilm(row: Row): Partial<Source> {
   const address = row.text('mediaUrls');
@@ -12,6 +14,8 @@ export function readHostedFilm(row: Row): Partial<Source> {
     row.report('mediaUrls', `${quote(address)} must be one address that starts with https://`);
   } else if (url.username || url.password) {
     row.report('mediaUrls', 'the address holds a user name or password, which all could read');
+  } else if (VIDEO_PORTAL.test(url.hostname)) {
+    row.report('mediaUrls', `${quote(address)} is a web page, but the app needs an MP4 file`);
   }
   for (const column of ['durationSec', 'sizeBytes']) {
     if (!row.text(column)) row.reportEmpty(column, 'a film at a web address needs it');

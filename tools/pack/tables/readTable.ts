@@ -1,12 +1,11 @@
-import { readFileSync, statSync } from 'node:fs';
-import { NOT_FOUND, type Folder } from '../folder';
-import { fileLimitProblem } from '../limits';
+import type { Folder } from '../folder';
 import { quote, type Findings, type Problem } from '../problems';
 import { checkCharacters } from './checkCharacters';
 import { COLUMNS, fileOf, OPTIONAL_TABLES, type TableName } from './columns';
 import { readSheet } from './csv';
 import { matchColumns } from './matchColumns';
 import { Row } from './row';
+import { isAbsent, misnamedTable } from './tableFiles';
 
 /** Undefined where the table cannot be read, which is then reported. */
 export function readTable(folder: Folder, table: TableName, findings: Findings): Row[] | undefined {
@@ -15,14 +14,17 @@ export function readTable(folder: Folder, table: TableName, findings: Findings):
   const refuse = (problem: Omit<Problem, 'file'>): undefined =>
     void findings.problems.push({ file, ...problem });
 
-  const found = folder.find(file);
-  if (!found.ok) {
-    if (optional && found.error === 'missing') return [];
-    return refuse({ message: `${NOT_FOUND[found.error]} the tour folder` });
+  if (isAbsent(folder, table)) {
+    const misnamed = misnamedTable(folder, table);
+    if (misnamed) {
+      const cure = 'save it as "CSV UTF-8" under this name, or move it out of the folder';
+      return refuse({ message: `is missing, but there is ${quote(misnamed)}: ${cure}` });
+    }
+    if (optional) return [];
   }
-  const tooLarge = fileLimitProblem(statSync(found.value).size);
-  if (tooLarge) return refuse({ message: tooLarge });
-  const sheet = readSheet(readFileSync(found.value), COLUMNS[table]);
+  const bytes = folder.read(file, 'the tour folder');
+  if (!bytes.ok) return refuse({ message: bytes.error });
+  const sheet = readSheet(bytes.value, COLUMNS[table]);
   if (!sheet.ok) return refuse(sheet.error);
   const { header, rows } = sheet.value;
   const columns = matchColumns(table, header, findings);
@@ -42,13 +44,4 @@ export function readTable(folder: Folder, table: TableName, findings: Findings):
     checkCharacters(row, COLUMNS[table]);
     return row;
   });
-}
-
-/** A table under a wrong name would otherwise be left out without a word. */
-export function noteUnreadTables(folder: Folder, findings: Findings): void {
-  const known = Object.keys(COLUMNS).map(fileOf);
-  for (const file of folder.names()) {
-    if (!/\.(csv|xlsx?|ods)$/i.test(file) || known.includes(file.toLowerCase())) continue;
-    findings.notices.push({ file, message: `was left out; the tables are ${known.join(', ')}` });
-  }
 }

@@ -14,8 +14,9 @@ import type { Findings } from '../problems';
 import { checkFields, type Entry } from './checkFields';
 import type { TableName } from './columns';
 import { readCoordinate, readDegrees, readWhole } from './numbers';
-import { noteUnreadTables, readTable } from './readTable';
+import { readTable } from './readTable';
 import type { Row } from './row';
+import { noteUnreadTables } from './tableFiles';
 import { readOptionalDate, readWrittenDate } from './writtenDate';
 
 const texts = (row: Row, ...names: string[]) =>
