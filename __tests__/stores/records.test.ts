@@ -45,6 +45,13 @@ test('a failed write says so and leaves the old value, in storage and on screen'
   expect(storage.items).toEqual(before);
 });
 
+test('a value that could not be read back is not saved', async () => {
+  await savePrefs({ language: 'de' });
+  expect(await savePrefs({ overlayOpacity: NaN })).toBe(false);
+  expect(await usePrefsStore.load()).toBe(true);
+  expect(usePrefsStore.getState().value).toEqual({ language: 'de', overlayOpacity: 50 });
+});
+
 test.each([
   ['cut off', '{"formatVersion":1,"value":[{"wi', 'common.readFailed'],
   ['of another shape', '{"formatVersion":1,"value":{"a":1}}', 'common.readFailed'],

@@ -23,11 +23,14 @@ export async function readRecord<Value>(
   }
 }
 
+/** Refuses a value against the schema, which would make the whole record unreadable. */
 export async function writeRecord<Value>(
   name: string,
+  schema: z.ZodType<Value>,
   value: Value,
 ): Promise<Result<Value, RecordFailure>> {
   try {
+    schema.parse(value);
     await AsyncStorage.setItem(
       keyOf(name),
       JSON.stringify({ formatVersion: RECORD_FORMAT_VERSION, value }),

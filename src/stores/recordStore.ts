@@ -4,7 +4,7 @@ import type { Result } from '../core/result';
 import { readRecord, writeRecord, type RecordFailure } from '../services/records';
 import { showToast } from './toastStore';
 
-export interface RecordStore<Value> extends UseBoundStore<StoreApi<{ value: Value }>> {
+interface RecordStore<Value> extends UseBoundStore<StoreApi<{ value: Value }>> {
   load: () => Promise<boolean>;
   /** Saves first and shows second. On a failure it tells the user and resolves to false. */
   change: (next: (current: Value) => Value) => Promise<boolean>;
@@ -36,7 +36,7 @@ export function createRecordStore<Value>(
     change: (next: (current: Value) => Value) =>
       enqueue(async () => {
         const stored = await readRecord(name, schema);
-        return stored.ok ? writeRecord(name, next(stored.value ?? empty)) : stored;
+        return stored.ok ? writeRecord(name, schema, next(stored.value ?? empty)) : stored;
       }),
   });
 }

@@ -15,5 +15,5 @@ export async function wasRefused(manifest: Manifest): Promise<boolean> {
 
 /** If this cannot be saved, the next launch only tries the update once more. */
 export async function rememberRefused(manifest: Manifest): Promise<void> {
-  await writeRecord(NAME, signature(manifest));
+  await writeRecord(NAME, z.string(), signature(manifest));
 }
