@@ -4,7 +4,7 @@ import { GuidePlayer, type Playback } from '../services/audio/guidePlayer';
 import { packUri } from './packStore';
 
 /** A track in one language. */
-export interface Cue {
+interface Cue {
   track: AudioTrack;
   path: string;
   title: string;

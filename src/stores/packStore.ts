@@ -15,7 +15,7 @@ import { packFileText, packFileUri, type FileUri } from '../services/pack/packFi
 import { rememberRefused, wasRefused } from '../services/pack/refusedUpdate';
 import { storageIsUsable } from '../services/pack/storage';
 
-export type FirstInstall =
+type FirstInstall =
   | { phase: 'idle' | 'connecting' }
   | { phase: 'downloading'; percent: number; sizeBytes: number }
   | { phase: 'failed'; failure: InstallFailure };

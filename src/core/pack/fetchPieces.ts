@@ -10,7 +10,7 @@ export function pieceLength(manifest: Manifest, index: number): number {
   return Math.min(PIECE_BYTES, manifest.sizeBytes - index * PIECE_BYTES);
 }
 
-export interface PieceReceiver {
+interface PieceReceiver {
   signal: AbortSignal;
   onBytes(index: number, lengthSoFar: number): void;
   onPiece(index: number, piece: Bytes): Promise<void>;
