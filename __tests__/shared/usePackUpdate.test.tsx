@@ -12,7 +12,7 @@ const update = smallPack({ version: 2, pictureBytes: 1_500_000 });
 const READY = /new version opens the next time/;
 const QUESTION = /^It is 3(\.0)? MB in size\. Download it with mobile data\?/;
 
-const shown = text => screen.findByText(text, {}, { timeout: 20_000 });
+const shown = text => screen.findByText(text);
 const openVersion = () => usePackStore.getState().tour.pack.version;
 
 beforeEach(async () => {
@@ -46,7 +46,7 @@ test('leaving Wi-Fi stops the download and asks', async () => {
   let held;
   server.host.intercept = ({ first }, response) => first === 2 ** 20 && !held && (held = response);
   await startApp();
-  await waitFor(() => expect(held).toBeDefined(), { timeout: 20_000 });
+  await waitFor(() => expect(held).toBeDefined());
   await act(async () => network.set({ type: 'CELLULAR' }));
   await shown(QUESTION);
   await waitFor(() => expect(held.closed).toBe(true));

@@ -7,17 +7,15 @@ import { SAMPLE_FOLDER } from '../../support/samplePack';
 import { smallPack } from '../../support/smallPack';
 
 const server = withPackServer();
-const PATIENT = { timeout: 40_000 };
 
-const expectAllPins = () =>
-  waitFor(() => expect(screen.queryAllByTestId(/^pin-/).length).toBe(25), PATIENT);
+const expectAllPins = () => waitFor(() => expect(screen.queryAllByTestId(/^pin-/).length).toBe(25));
 
 test('acceptance 1: a fresh install downloads the pack and shows 25 pins in English', async () => {
   const held = [];
   server.host.publishFolder(SAMPLE_FOLDER);
   server.host.intercept = ({ first }, _, reply) => first === 8 * 2 ** 20 && held.push(reply);
   await startApp();
-  await waitFor(() => expect(held).toHaveLength(1), PATIENT);
+  await waitFor(() => expect(held).toHaveLength(1));
   expect(screen.getByText('Downloading the tour')).toBeOnTheScreen();
   expect(screen.getByText(/^[1-9]\d?%$/)).toBeOnTheScreen();
   expect(screen.getByText(/^One download of [\d.]+ MB/)).toBeOnTheScreen();
@@ -47,7 +45,7 @@ test("an error is in the device's language until the toggle changes it, and name
   server.host.publish({ ...pack, manifest: { ...pack.manifest, checksum: '0'.repeat(64) } });
   system.languageCodes = ['fr', 'de'];
   await startApp();
-  expect(await screen.findByText('Der Download ist beschädigt', {}, PATIENT)).toBeOnTheScreen();
+  expect(await screen.findByText('Der Download ist beschädigt')).toBeOnTheScreen();
 
   await press('English', 'radio');
   expect(screen.getByText('The download is damaged')).toBeOnTheScreen();

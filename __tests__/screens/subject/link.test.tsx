@@ -49,7 +49,6 @@ test.each([
       await tap(screen.getByLabelText(back));
     }
   },
-  300_000,
 );
 
 test('an event links to its background, the background to its events, and each to its window', async () => {
