@@ -14,6 +14,7 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    actionTimeout: 60_000,
     locale: 'en-GB',
     launchOptions: browserOptions(),
   },

@@ -79,6 +79,22 @@ test.describe('with a camera and a compass', () => {
     await expect(slider).toHaveAttribute('aria-valuenow', '50');
   });
 
+  test('a camera that starts after AR View has closed is switched off', async ({ page }) => {
+    await page.addInitScript(() => {
+      const start = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+      navigator.mediaDevices.getUserMedia = async constraints => {
+        const stream = await start(constraints);
+        return new Promise(resolve => (window.slowCamera = { stream, deliver: resolve }));
+      };
+    });
+    await openApp(page, AR);
+    await page.waitForFunction('window.slowCamera');
+    await button(page, 'Back').click();
+    await expect(page.getByRole('tablist')).toBeVisible();
+    await page.evaluate('slowCamera.deliver(slowCamera.stream)');
+    await expect.poll(() => page.evaluate('slowCamera.stream.active')).toBe(false);
+  });
+
   test('the photograph covers the view after the screen turns', async ({ page }) => {
     await openApp(page, AR);
     await page.setViewportSize({ width: 844, height: 390 });

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { bookmarkOf, idsOf, visitOf } from '../__tests__/support/routeRecords';
 import { sample } from '../__tests__/support/samplePack';
-import { button, openApp, shownText } from './support/app';
+import { button, openApp, shownText, storeRecords } from './support/app';
 
 test('a reset clears the visits, and hundreds of bookmarks stay and scroll', async ({ page }) => {
   const records = {
@@ -10,11 +10,7 @@ test('a reset clears the visits, and hundreds of bookmarks stay and scroll', asy
   };
   await openApp(page, '/saved');
   await expect(shownText(page, '0/25')).toBeVisible();
-  await page.evaluate(entries => {
-    for (const [name, value] of entries) {
-      localStorage.setItem(`timeWindows.${name}`, JSON.stringify({ formatVersion: 1, value }));
-    }
-  }, Object.entries(records));
+  await storeRecords(page, records);
   await page.reload();
   await expect(shownText(page, '2/25')).toBeVisible();
 

@@ -18,14 +18,9 @@ async function walkThePath(): Promise<Buffer[]> {
   const overlay = pack.overlays.find(({ windowId }) => windowId === place?.id);
   if (!place || !overlay) throw new Error(`The sample has no window ${WINDOW_NUMBER}`);
 
-  // The present-day drawing plays the street. Chromium's fake camera is mirrored.
+  // The present-day drawing plays the street.
   const today = sharp(readPublishedFile('dist/pack', overlay.referenceUrl));
-  const feed = writeCameraFeed(
-    'street',
-    await today.resize(960, 640).flop().raw().toBuffer(),
-    960,
-    640,
-  );
+  const feed = writeCameraFeed('street', await today.resize(960, 640).raw().toBuffer(), 960, 640);
   const site = await serveSite();
   const browser = await chromium.launch(browserOptions(feed));
   const page = await browser.newPage({

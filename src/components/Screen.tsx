@@ -14,6 +14,8 @@ interface Props {
   footer?: ReactNode;
   /** For a list that scrolls by itself: the children get the full width and no gutter. */
   ownScrolling?: boolean;
+  /** For content that is wider than a column of text: the title stands at the screen's edge. */
+  fullWidth?: boolean;
   children: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function Screen({
   actions,
   footer,
   ownScrolling,
+  fullWidth,
   children,
 }: Props): ReactNode {
   const { top, left, right, bottom } = useSafeAreaInsets();
@@ -42,7 +45,9 @@ export function Screen({
           paddingBottom: isTab ? 0 : bottom,
         }}
       >
-        <View className={`flex-row items-center gap-3 py-3 ${ownScrolling ? 'px-gutter' : COLUMN}`}>
+        <View
+          className={`min-h-[68px] flex-row items-center gap-3 py-3 ${fullWidth ? 'px-gutter' : COLUMN}`}
+        >
           {!isTab && <BackButton />}
           <View className="flex-1">
             {eyebrow && (
@@ -50,7 +55,7 @@ export function Screen({
                 {eyebrow}
               </Text>
             )}
-            <Text variant={isTab ? 'title' : 'heading'} aria-level={1} numberOfLines={2}>
+            <Text variant={isTab ? 'title' : 'heading'} aria-level={1}>
               {title}
             </Text>
           </View>

@@ -31,7 +31,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     <View
       role="tablist"
       className="flex-row justify-center border-t border-candleLine bg-card"
-      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+      style={{
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left + 4,
+        paddingRight: insets.right + 4,
+      }}
     >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParams;

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CrashGuard } from '../components/CrashGuard';
+import { FocusArea } from '../components/FocusArea';
 import { NotFound } from '../components/NotFound';
 import type { StackParams } from '../core/screenParams';
 import { palette } from '../core/tokens';
@@ -57,9 +58,17 @@ export function TourStack(): ReactNode {
             <CompassKeeper screen={state.routes[state.index]?.name} />
           </>
         )}
-        screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+        screenLayout={({ children }) => (
+          <FocusArea role="main" className="flex-1">
+            <CrashGuard>{children}</CrashGuard>
+          </FocusArea>
+        )}
       >
-        <Stack.Screen name="Tabs" component={TourTabs} />
+        <Stack.Screen
+          name="Tabs"
+          component={TourTabs}
+          layout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+        />
         <Stack.Screen name="Window" getComponent={() => WindowScreen} />
         <Stack.Screen
           name="Ar"

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { CrashGuard } from '../components/CrashGuard';
 import type { TabParams } from '../core/screenParams';
 import { AudioScreen } from '../screens/audio/AudioScreen';
@@ -16,7 +17,11 @@ export function TourTabs(): ReactNode {
     <Tabs.Navigator
       tabBar={props => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenLayout={({ children }) => (
+        <View role="main" className="flex-1">
+          <CrashGuard>{children}</CrashGuard>
+        </View>
+      )}
     >
       <Tabs.Screen name="Map" getComponent={() => MapScreen} />
       <Tabs.Screen name="Routes" getComponent={() => RoutesScreen} />

@@ -18,3 +18,11 @@ export function watchForeground(onChange: (inForeground: boolean) => void): () =
 export function declarePageLanguage(language: Language): void {
   if (Platform.OS === 'web') document.documentElement.lang = language;
 }
+
+const USUAL_REM_PX = 16;
+
+/** A browser tells the user's text size only by its root font size. */
+export const browserTextScale =
+  Platform.OS === 'web'
+    ? parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_REM_PX
+    : 1;

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { drawPlan, onSheet, sheetFor, stillServes } from '../../../src/core/map/drawing';
-import { inks } from '../../../src/core/map/inks';
 import { labelWidth, placeLabels } from '../../../src/core/map/labels';
 import { readPlan } from '../../../src/core/map/plan';
 import { gapBetween, projectionAt } from '../../../src/core/map/plane';
+import { inks } from '../../../src/core/tokens';
 
 const projection = projectionAt({ lat: 51, lng: 12 });
 const VIEW = { width: 400, height: 400 };

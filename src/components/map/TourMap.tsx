@@ -1,10 +1,10 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { LatLng } from '../../core/geo';
-import { inks } from '../../core/map/inks';
 import { placePins } from '../../core/map/pins';
 import { boxAt, sizeOf, tourProjection, type Box, type Size } from '../../core/map/plane';
 import type { Stop } from '../../core/tour';
+import { inks } from '../../core/tokens';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { useTour } from '../../shared/useTour';
 import { useViewport } from '../../shared/useViewport';
@@ -77,9 +77,7 @@ export function TourMap(props: Props): ReactNode {
       className="flex-1 overflow-hidden web:overflow-clip"
       style={{ backgroundColor: inks.ground }}
       onLayout={({ nativeEvent: { layout } }) => {
-        // In a browser, a screen under the top one has no size.
-        const isNew = layout.width !== size.width || layout.height !== size.height;
-        if (isNew && layout.width > 0 && layout.height > 0) setSize(layout);
+        if (layout.width !== size.width || layout.height !== size.height) setSize(layout);
       }}
     >
       <Surface

@@ -1,6 +1,5 @@
 import type { MapStyleElement } from 'react-native-maps';
-import { inks } from '../../core/map/inks';
-import { palette } from '../../core/tokens';
+import { inks, palette } from '../../core/tokens';
 
 const paint = (featureType: string, elementType: string, color: string): MapStyleElement => ({
   featureType,

@@ -61,7 +61,7 @@ export function TimelineFigure({ current }: { current: Subject }): ReactNode {
       accessible
       role="img"
       aria-label={t('place.timeline.summary', { number, total: entries.length })}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
     >
       <AxisRow stretches={labelled(years, YEAR_LABEL_PX / width)} name={({ year }) => `${year}`} />
       <View className="h-7 justify-center">

@@ -5,7 +5,7 @@ import type { Tone } from '../../core/tokens';
 const VARIANTS = {
   title:
     'font-display text-[22px] leading-[30px] native:min-[360px]:text-[26px] web:text-[min(1.625rem,6.9vmin,34px)] web:leading-tight',
-  heading: 'font-label text-[18px] leading-[24px] web:text-[min(1.125rem,24px)] web:leading-snug',
+  heading: 'font-label text-[17px] leading-[24px] web:text-[min(1.0625rem,23px)] web:leading-snug',
   label: 'font-label text-xs uppercase tracking-[0.8px]',
   body: 'font-body text-base',
   strong: 'font-strong text-base',
@@ -13,6 +13,8 @@ const VARIANTS = {
   smallStrong: 'font-strong text-sm',
   fine: 'font-body text-xs',
   floating: 'font-strong text-[14px] leading-[20px] web:text-[min(0.875rem,18px)] web:leading-snug',
+  floatingLarge:
+    'font-strong text-[16px] leading-[24px] web:text-[min(1rem,21px)] web:leading-normal',
   floatingFine:
     'font-body text-[12px] leading-[16px] web:text-[min(0.75rem,16px)] web:leading-snug',
   caption: 'font-caption text-[1.4rem] leading-[1.75rem]',

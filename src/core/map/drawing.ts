@@ -1,6 +1,6 @@
 import type { PlanLayer } from '../model/streetPlan';
+import { inks } from '../tokens';
 import { areaSeen, type Camera } from './camera';
-import { inks } from './inks';
 import type { Plan, Shape } from './plan';
 import { centreOf, grown, holds, overlap, sizeOf, type Box, type Point, type Size } from './plane';
 

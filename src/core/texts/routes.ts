@@ -141,7 +141,7 @@ export const routes = bothLanguages({
       away: '{{distance}} entfernt',
       next: 'Weiter',
       skip: 'Auslassen',
-      navigate: 'Navigieren',
+      navigate: 'Hinführen',
       hint: 'Wenn du ankommst oder „Weiter“ wählst, gilt die Station als besucht, bei „Auslassen“ nicht.',
       pause: 'Pausieren',
       paused: 'Pausiert',

@@ -22,7 +22,7 @@ function ArView({ stop }: { stop: Stop }): ReactNode {
   const Mode = camera.comparing ? CompareView : LiveView;
 
   return (
-    <View className="flex-1 overflow-hidden bg-night">
+    <View className="flex-1 overflow-hidden bg-night web:overflow-clip">
       <Mode stop={stop} photos={photos} camera={camera} onStory={() => setStoryOpen(true)} />
       {storyOpen && <StorySheet stop={stop} onClose={() => setStoryOpen(false)} />}
     </View>

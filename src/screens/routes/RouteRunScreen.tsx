@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { RoundButton } from '../../components/ui/RoundButton';
+import { Text } from '../../components/ui/Text';
 import { useWording } from '../../shared/useWording';
 import { setRunState } from '../../stores/runStore';
 import { useVisitStore } from '../../stores/visitStore';
@@ -37,7 +38,8 @@ export function RouteRunScreen(): ReactNode {
   if (!current) {
     const visited = stops.filter(stop => visitedIds.includes(stop.window.id)).length;
     return (
-      <Screen title={run.name}>
+      <Screen title={t('routes.run.title')}>
+        <Text variant="heading">{run.name}</Text>
         <EmptyState
           icon={Flag}
           title={t('routes.run.finishedTitle')}
@@ -51,7 +53,7 @@ export function RouteRunScreen(): ReactNode {
 
   return (
     <Screen
-      title={run.name}
+      title={t('routes.run.title')}
       actions={
         run.state === 'active' && (
           <RoundButton

@@ -26,6 +26,7 @@ export function SourceScreen({ route }: ScreenProps<'Source'>): ReactNode {
   return (
     <Screen
       ownScrolling
+      fullWidth
       title={t(`sources.type.${source.type}`)}
       actions={
         <RoundButton

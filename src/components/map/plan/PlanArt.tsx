@@ -1,13 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { Circle, G, Path, Text } from 'react-native-svg';
 import { drawPlan, onSheet, pathData, type Sheet } from '../../../core/map/drawing';
-import { inks } from '../../../core/map/inks';
 import { LABEL_SIZE, placeLabels, type Label } from '../../../core/map/labels';
 import type { Pin } from '../../../core/map/pins';
 import type { Plan } from '../../../core/map/plan';
 import type { Point } from '../../../core/map/plane';
 import type { PlanLayer } from '../../../core/model/streetPlan';
-import { palette, typefaces } from '../../../core/tokens';
+import { inks, palette, typefaces } from '../../../core/tokens';
 
 const NAME_INKS: Partial<Record<PlanLayer, string>> = {
   landmark: inks.landmark,

@@ -50,7 +50,7 @@ export function BearingHint({ photoBearingDeg }: { photoBearingDeg: number }): R
             colour={isTurn ? palette.night : palette.candle}
           />
           <Text
-            variant={isTurn ? 'strong' : 'floating'}
+            variant={isTurn ? 'floatingLarge' : 'floating'}
             tone={isTurn ? 'night' : 'chalk'}
             className="shrink tabular-nums"
           >

@@ -1,6 +1,5 @@
-import { CameraView } from 'expo-camera';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { CameraPreview } from './CameraPreview';
 
 const START_LIMIT_MS = 5000;
 
@@ -14,13 +13,5 @@ export function CameraFeed({ onFailure }: { onFailure: () => void }): ReactNode 
     return () => clearTimeout(timer);
   }, [ready, onFailure]);
 
-  // With no ratio, zoom or lens set, the feed is the main lens, cropped to fill.
-  return (
-    <CameraView
-      facing="back"
-      onCameraReady={() => setReady(true)}
-      onMountError={onFailure}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <CameraPreview onReady={() => setReady(true)} onFailure={onFailure} />;
 }

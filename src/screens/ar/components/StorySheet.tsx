@@ -1,18 +1,20 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type KeyboardEvent, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FocusArea } from '../../../components/FocusArea';
 import { Passage } from '../../../components/subject/Passage';
 import { SubjectHeading } from '../../../components/subject/SubjectHeading';
 import { RoundButton } from '../../../components/ui/RoundButton';
-import { sheetLook } from '../../../components/ui/sheetLook';
+import { Sheet } from '../../../components/ui/Sheet';
 import { metrics } from '../../../core/tokens';
 import type { Stop } from '../../../core/tour';
 import { useViewport } from '../../../shared/useViewport';
 import { useWording } from '../../../shared/useWording';
 
 const SNAP_POINTS = ['62%', '92%'];
+const LOW_SNAP_POINTS = ['92%'];
 
 export function StorySheet({ stop, onClose }: { stop: Stop; onClose: () => void }): ReactNode {
   const { t } = useWording();
@@ -29,15 +31,12 @@ export function StorySheet({ stop, onClose }: { stop: Stop; onClose: () => void 
     });
     return () => subscription.remove();
   }, [onClose]);
+  const onKeyDown = ({ key }: KeyboardEvent): void => void (key === 'Escape' && onClose());
 
   return (
-    <BottomSheet
-      {...sheetLook}
-      accessible={false}
-      index={isLow ? 1 : 0}
-      snapPoints={SNAP_POINTS}
+    <Sheet
+      snapPoints={isLow ? LOW_SNAP_POINTS : SNAP_POINTS}
       topInset={top}
-      enableDynamicSizing={false}
       enablePanDownToClose
       onClose={onClose}
       containerStyle={{
@@ -45,7 +44,8 @@ export function StorySheet({ stop, onClose }: { stop: Stop; onClose: () => void 
       }}
     >
       <BottomSheetScrollView>
-        <View
+        <FocusArea
+          {...{ onKeyDown }}
           role="dialog"
           aria-label={t('ar.story')}
           className="gap-5 px-gutter"
@@ -60,8 +60,8 @@ export function StorySheet({ stop, onClose }: { stop: Stop; onClose: () => void 
           <Passage heading={t(`place.story.${subject.kind}`)} text={subject.story} />
           <Passage heading={t('place.whyHere')} text={window.whyHere} />
           <Passage heading={t('place.significance')} text={subject.significance} />
-        </View>
+        </FocusArea>
       </BottomSheetScrollView>
-    </BottomSheet>
+    </Sheet>
   );
 }

@@ -8,11 +8,14 @@ import { RoundButton } from '../../../components/ui/RoundButton';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
 import { palette } from '../../../core/tokens';
+import { useViewport } from '../../../shared/useViewport';
 import { useWording } from '../../../shared/useWording';
 import type { ModeProps } from './modeProps';
 
 export function TopBar({ stop, camera, onStory }: ModeProps): ReactNode {
-  const { t, local, kindAndDate } = useWording();
+  const { t, local, date, kindAndDate } = useWording();
+  const { width, textScale } = useViewport();
+  const isNarrow = width / textScale < 360;
   const title = local(stop.window.title);
 
   return (
@@ -21,15 +24,13 @@ export function TopBar({ stop, camera, onStory }: ModeProps): ReactNode {
       <Tappable
         aria-label={`${t('ar.openStory')}: ${title}, ${kindAndDate(stop.subject)}`}
         onPress={onStory}
-        className="min-h-touch shrink flex-row items-center gap-2.5 rounded-[24px] border border-hairline bg-veil py-1 pl-3.5 pr-4"
+        className="min-h-touch shrink flex-row items-center gap-2 rounded-[24px] border border-hairline bg-veil px-3 py-1"
       >
         <Icon icon={BookOpen} size={18} colour={palette.candle} />
         <View className="shrink">
-          <Text variant="floating" numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant="floating">{title}</Text>
           <Text variant="floatingFine" tone="candle">
-            {kindAndDate(stop.subject)}
+            {isNarrow ? date(stop.subject.date) : kindAndDate(stop.subject)}
           </Text>
         </View>
       </Tappable>

@@ -29,9 +29,8 @@ export function Player({ track }: { track: AudioTrack }): ReactNode {
   return (
     <View className="gap-3">
       <Scrubber track={track} />
-      <View className="flex-row items-center justify-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-center gap-3">
         <Button
-          className="shrink"
           icon={RotateCcw}
           label={t('audio.skipAmount', skip)}
           aria-label={t('audio.back', skip)}
@@ -46,7 +45,6 @@ export function Player({ track }: { track: AudioTrack }): ReactNode {
           <Icon icon={playing ? Pause : Play} size={24} colour={palette.night} filled />
         </Tappable>
         <Button
-          className="shrink"
           icon={RotateCw}
           label={t('audio.skipAmount', skip)}
           aria-label={t('audio.forward', skip)}

@@ -22,7 +22,7 @@ export function MapHeader({ onHeight, children }: Props): ReactNode {
       pointerEvents="box-none"
       className="absolute inset-x-0 top-0"
       style={{ paddingTop: top + 12 }}
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => onHeight(layout.height)}
     >
       <LinearGradient
         pointerEvents="none"

@@ -1,12 +1,12 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView, type default as BottomSheet } from '@gorhom/bottom-sheet';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { createContext, use, useMemo, useRef, useState, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../../components/ui/Icon';
-import { sheetLook } from '../../../components/ui/sheetLook';
+import { Sheet, SheetGrip } from '../../../components/ui/Sheet';
 import { Tappable } from '../../../components/ui/Tappable';
 import { palette } from '../../../core/tokens';
 import { useWording } from '../../../shared/useWording';
@@ -19,13 +19,6 @@ export const PEEK_HEIGHT = 69;
 // The sheet takes its handle as a component without props.
 const HandleContent = createContext<ReactNode>(null);
 const Handle = (): ReactNode => use(HandleContent);
-// The library's own ground announces itself as a slider, in English.
-const Ground = ({ style }: Pick<ViewProps, 'style'>): ReactNode => (
-  <View
-    pointerEvents="none"
-    style={[style, { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 }]}
-  />
-);
 
 interface Props {
   peekHeight: number;
@@ -52,13 +45,14 @@ export function NearbySheet({ peekHeight, onPeekHeight, children }: Props): Reac
     const wasDragged = Math.abs(raised.get() - (grabbedAt.current ?? raised.get())) > 0.1;
     grabbedAt.current = undefined;
     if (wasDragged) return;
-    setOpen(!open);
+    // Only the sheet's place closes the list, since a finger may catch the sheet on its way down.
+    setOpen(true);
     sheet.current?.snapToIndex(open ? 0 : 1);
   };
   const handle = (
     <View
       className="px-gutter"
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onPeekHeight(layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => onPeekHeight(layout.height)}
     >
       <Tappable
         aria-label={t('map.nearby')}
@@ -67,12 +61,9 @@ export function NearbySheet({ peekHeight, onPeekHeight, children }: Props): Reac
         onPointerDown={({ nativeEvent }) => {
           grabbedAt.current = nativeEvent.pointerType === 'mouse' ? raised.get() : undefined;
         }}
-        className="pb-2.5 pt-2"
+        className="gap-0.5 pb-2.5 pt-2"
       >
-        <View
-          className="mb-0.5 h-1 self-center rounded-full"
-          style={sheetLook.handleIndicatorStyle}
-        />
+        <SheetGrip />
         <View className="flex-row items-center gap-3">
           <NearbyTitle {...nearby} />
           <Icon icon={open ? ChevronDown : ChevronUp} colour={palette.candle} />
@@ -83,18 +74,12 @@ export function NearbySheet({ peekHeight, onPeekHeight, children }: Props): Reac
 
   return (
     <HandleContent value={handle}>
-      <BottomSheet
+      <Sheet
         ref={sheet}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
         snapPoints={snapPoints}
         animatedIndex={raised}
         animateOnMount={false}
-        enableDynamicSizing={false}
         handleComponent={Handle}
-        backgroundComponent={Ground}
-        backgroundStyle={sheetLook.backgroundStyle}
       >
         <BottomSheetScrollView onScroll={nearby.handlers.onScroll}>
           {open && (
@@ -104,7 +89,7 @@ export function NearbySheet({ peekHeight, onPeekHeight, children }: Props): Reac
             </View>
           )}
         </BottomSheetScrollView>
-      </BottomSheet>
+      </Sheet>
     </HandleContent>
   );
 }

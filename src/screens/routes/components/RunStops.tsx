@@ -1,4 +1,4 @@
-import Navigation from 'lucide-react-native/icons/navigation';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -36,6 +36,7 @@ export function RunStops({ open, current }: { open: OpenRun; current: Stop }): R
 
   return (
     <>
+      <Text variant="heading">{run.name}</Text>
       <RunProgressBar progress={open} />
       {active ? (
         <ArrivalWatch stop={current} />
@@ -59,7 +60,7 @@ export function RunStops({ open, current }: { open: OpenRun; current: Stop }): R
         {active && (
           <>
             <Button
-              icon={Navigation}
+              icon={Footprints}
               label={t('routes.run.navigate')}
               onPress={() => navigation.navigate('Navigate', { windowId })}
             />

@@ -55,7 +55,7 @@ export function PageStage({ source }: { source: Source }): ReactNode {
           tabIndex={0}
           collapsable={false}
           className="flex-1 overflow-hidden bg-raised"
-          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setFrame(layout)}
+          onLayout={({ nativeEvent: { layout } }) => setFrame(layout)}
         >
           <Animated.View testID="page" style={[{ flex: 1 }, style]}>
             <PackImage

@@ -2,13 +2,13 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import type { Source } from '../../../core/model/content';
 import { isNarrowed, type SourceFilter } from '../../../core/sourceSearch';
 import { metrics } from '../../../core/tokens';
 import { useSourceSearch } from '../../../shared/useSourceSearch';
+import { useViewport } from '../../../shared/useViewport';
 import { useWording } from '../../../shared/useWording';
 import { SourceFilters } from './SourceFilters';
 import { SourceTile, TILE_MARGIN } from './SourceTile';
@@ -21,15 +21,15 @@ const idOf = (source: Source): string => source.id;
 
 export function SourceBrowser({ presetWindowId }: { presetWindowId?: string }): ReactNode {
   const { t } = useWording();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, textScale } = useViewport();
   const [filter, setFilter] = useState<SourceFilter>({ query: '', windowId: presetWindowId });
   const found = useSourceSearch(filter);
-  const columns = Math.max(1, Math.round(width / (TILE_WIDTH * Math.max(1, fontScale))));
+  const columns = Math.max(1, Math.round(width / (TILE_WIDTH * textScale)));
   const empty = isNarrowed(filter) ? 'noMatch' : 'none';
 
   // The filters scroll away with the grid, which leaves it the whole of a low screen.
   return (
-    <Screen ownScrolling title={t('common.tabs.Sources')}>
+    <Screen ownScrolling fullWidth title={t('common.tabs.Sources')}>
       <FlashList
         data={found}
         renderItem={renderTile}

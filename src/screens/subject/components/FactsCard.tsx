@@ -16,7 +16,7 @@ function ReferenceLine({ reference }: { reference: string }): ReactNode {
   const { text, url } = readReference(reference);
   const label = t('place.reference', { text });
   const words = (
-    <Text variant="fine" tone="ash" className="shrink">
+    <Text variant="fine" tone="ash" className="min-w-0 shrink">
       {label}
     </Text>
   );

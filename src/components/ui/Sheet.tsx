@@ -1,0 +1,37 @@
+import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
+import type { ReactNode, Ref } from 'react';
+import { Platform, View } from 'react-native';
+
+// The library's own ground and grip announce themselves as sliders, in English.
+const Ground = (): ReactNode => (
+  <View className="pointer-events-none absolute inset-0 rounded-t-[22px] border border-hairline bg-card" />
+);
+
+export const SheetGrip = (): ReactNode => (
+  <View className="h-1 w-9 self-center rounded-full bg-edge" />
+);
+
+const PlainHandle = (): ReactNode => (
+  <View className="py-2.5">
+    <SheetGrip />
+  </View>
+);
+
+// Attached, the sheet hides its overflow, which a browser then scrolls to whatever takes the focus.
+const UNCLIPPED = Platform.select({ web: { detached: true, enableOverDrag: false } });
+
+/** A bottom sheet in the app's look. Its parent clips it. */
+export function Sheet(props: BottomSheetProps & { ref?: Ref<BottomSheet> }): ReactNode {
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enableDynamicSizing={false}
+      backgroundComponent={Ground}
+      handleComponent={PlainHandle}
+      {...UNCLIPPED}
+      {...props}
+    />
+  );
+}
