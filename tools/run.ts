@@ -18,3 +18,13 @@ export function run(command: string, env: Record<string, string> = {}): void {
 export function publishSample(): void {
   run('tsx tools/pack/cli.ts tours/leipzig --out public/pack', { INIT_CWD: process.cwd() });
 }
+
+/** Exports the iOS and Android release bundles, and returns their folder. */
+export function exportPhoneBundles({ bytecode }: { bytecode: boolean }): string {
+  const folder = '.cache/phones';
+  const flags = `--platform ios --platform android ${bytecode ? '' : '--no-bytecode'}`;
+  run(`expo export ${flags} --output-dir ${folder} >&2`, {
+    EXPO_PUBLIC_PACK_URL: 'https://tours.example.org/manifest.json',
+  });
+  return folder;
+}

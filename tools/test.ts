@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { findBrowser } from './browser/launch';
-import { publishSample, run } from './run';
+import { exportPhoneBundles, publishSample, run } from './run';
 
 const toolTests = readdirSync('__tests__/tools', { recursive: true, encoding: 'utf8' })
   .filter(file => file.endsWith('.test.ts'))
@@ -13,9 +13,7 @@ run(`node --import tsx --test --test-reporter=spec ${toolTests.join(' ')}`);
 run('jest');
 
 // The phone bundles catch imports that only the web accepts. Hermes has no compiler for Linux on Arm.
-run('expo export --platform ios --platform android --no-bytecode --output-dir .cache/phones', {
-  EXPO_PUBLIC_PACK_URL: 'https://tours.example.org/manifest.json',
-});
+exportPhoneBundles({ bytecode: false });
 
 if (findBrowser()) {
   run('tsx tools/buildWeb.ts');

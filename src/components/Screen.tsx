@@ -7,7 +7,6 @@ import { Text } from './ui/Text';
 
 interface Props {
   title: string;
-  eyebrow?: string;
   /** Round buttons at the right of the title. */
   actions?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
@@ -24,7 +23,6 @@ const COLUMN = 'w-full max-w-measure self-center px-gutter';
 /** The frame of a plain screen. In the stack it has a back button; a tab has a large title. */
 export function Screen({
   title,
-  eyebrow,
   actions,
   footer,
   ownScrolling,
@@ -49,16 +47,9 @@ export function Screen({
           className={`min-h-[68px] flex-row items-center gap-3 py-3 ${fullWidth ? 'px-gutter' : COLUMN}`}
         >
           {!isTab && <BackButton />}
-          <View className="flex-1">
-            {eyebrow && (
-              <Text variant="label" tone="candle" numberOfLines={1}>
-                {eyebrow}
-              </Text>
-            )}
-            <Text variant={isTab ? 'title' : 'heading'} aria-level={1}>
-              {title}
-            </Text>
-          </View>
+          <Text variant={isTab ? 'title' : 'heading'} aria-level={1} className="min-w-0 flex-1">
+            {title}
+          </Text>
           {actions}
         </View>
         {ownScrolling ? (
