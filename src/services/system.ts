@@ -3,7 +3,12 @@ import { AppState, Platform } from 'react-native';
 import { firstSpokenLanguage, type Language } from '../core/language';
 
 export function deviceLanguage(): Language {
-  return firstSpokenLanguage(getLocales().map(locale => locale.languageCode));
+  // In a browser, `getLocales` also loads each locale's number formats, which slows the start.
+  return firstSpokenLanguage(
+    Platform.OS === 'web'
+      ? navigator.languages.map(tag => tag.replace(/-.*/, ''))
+      : getLocales().map(locale => locale.languageCode),
+  );
 }
 
 /** iOS is "inactive" under a permission prompt or Control Centre; that still counts as in front. */

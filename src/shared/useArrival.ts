@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { nextArrivalTime, type Fix } from '../core/arrival';
 import type { LatLng } from '../core/geo';
 import type { Stop } from '../core/tour';
@@ -7,8 +7,8 @@ import { ask } from '../stores/dialogStore';
 import { useLocationStore } from '../stores/locationStore';
 import { markVisited } from '../stores/visitStore';
 import { useAppNavigation } from './useAppNavigation';
-import { useIsShowing } from './useIsShowing';
 import { useLocationWatch } from './useLocationWatch';
+import { useWhileShowing } from './useWhileShowing';
 import { currentWording } from './useWording';
 
 /** Calls `onArrival` at most once, unless the returned function is called first. */
@@ -58,15 +58,15 @@ async function announceArrival({ window, subject }: Stop): Promise<boolean> {
 }
 
 /** Watches for arrival at the stop while this screen is showing. */
-export function useArrival(stop: Stop | undefined): void {
+export function useArrival(stop: Stop): void {
   const navigation = useAppNavigation();
-  const showing = useIsShowing();
   useLocationWatch();
 
-  useEffect(() => {
-    if (!stop || !showing) return;
-    return watchArrival(stop.window, async () => {
-      if (await announceArrival(stop)) navigation.navigate('Ar', { windowId: stop.window.id });
-    });
-  }, [stop, showing, navigation]);
+  useWhileShowing(
+    useCallback(() => {
+      return watchArrival(stop.window, async () => {
+        if (await announceArrival(stop)) navigation.navigate('Ar', { windowId: stop.window.id });
+      });
+    }, [stop, navigation]),
+  );
 }

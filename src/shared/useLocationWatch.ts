@@ -1,13 +1,13 @@
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { askForLocation, holdLocationWatch } from '../stores/locationStore';
-import { useIsShowing } from './useIsShowing';
+import { useWhileShowing } from './useWhileShowing';
 
 /** Keeps the position current while this screen is showing. Only with `prompt` does it ask. */
 export function useLocationWatch({ prompt = false }: { prompt?: boolean } = {}): void {
-  const showing = useIsShowing();
-  useEffect(() => {
-    if (!showing) return;
-    if (prompt) void askForLocation();
-    return holdLocationWatch();
-  }, [showing, prompt]);
+  useWhileShowing(
+    useCallback(() => {
+      if (prompt) void askForLocation();
+      return holdLocationWatch();
+    }, [prompt]),
+  );
 }

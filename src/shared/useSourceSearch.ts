@@ -4,6 +4,9 @@ import { createSourceSearch, type SourceFilter, type SourceSearch } from '../cor
 import type { Tour } from '../core/tour';
 import { useTour } from './useTour';
 
+/** The grid lays itself out over several frames, which come first. */
+const OPENING_MS = 500;
+
 const searchByTour = new WeakMap<Tour, SourceSearch>();
 
 function searchOf(tour: Tour): SourceSearch {
@@ -20,7 +23,7 @@ export function useSourceSearch(filter: SourceFilter): Source[] {
     const prepare = (): void => {
       if (search.prepareMore()) timer = setTimeout(prepare);
     };
-    let timer = setTimeout(prepare);
+    let timer = setTimeout(prepare, OPENING_MS);
     return () => clearTimeout(timer);
   }, [search]);
 

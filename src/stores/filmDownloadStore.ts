@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { filmsToDownload, totalBytes, type Film } from '../core/media/films';
 import { FILM_FOLDER, type MediaCache } from '../core/model/mediaCache';
 import { downloadFilm, type FilmFailure } from '../services/films/downloadFilm';
-import { keepScreenAwake } from '../services/films/keepScreenAwake';
+import { keepScreenAwake } from '../services/keepScreenAwake';
 import { storage } from '../services/pack/storage';
 import { saveFilmRecord, useFilmStore, withFilmFolder } from './filmStore';
 import { useNetworkStore } from './networkStore';

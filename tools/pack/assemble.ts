@@ -1,9 +1,5 @@
-import {
-  PACK_FORMAT_VERSION,
-  subjectSchema,
-  windowSchema,
-  type PackContent,
-} from '../../src/core/model/content';
+import { subjectSchema, windowSchema, type PackContent } from '../../src/core/model/content';
+import { PACK_FORMAT_VERSION } from '../../src/core/model/packFormat';
 import { groupBy } from './lists';
 import type { MediaOrders } from './media/orders';
 import { orderOverlay, orderSource, orderTrack, type Finish, type Scene } from './mediaRows';

@@ -1,13 +1,8 @@
-import { useDeferredValue, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  FadeIn,
-  interpolate,
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsPastFirstFrame } from '../../shared/useIsPastFirstFrame';
 import { useViewport } from '../../shared/useViewport';
 import { useWording } from '../../shared/useWording';
 import { BackButton } from '../BackButton';
@@ -30,19 +25,10 @@ export function HeroPage({ lead, actions, children, ...hero }: Props): ReactNode
   const { t } = useWording();
   const { width, height, landscape } = useViewport();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const complete = useDeferredValue(true, false);
+  const complete = useIsPastFirstFrame();
   const pictureHeight = Math.min(width * 0.72, height * 0.38) + top;
 
-  const scrolled = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler(event => scrolled.set(event.contentOffset.y));
-  const stickyStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(
-      scrolled.get() + top,
-      [pictureHeight - 130, pictureHeight - 80],
-      [0, 1],
-      'clamp',
-    ),
-  }));
+  const [pastPicture, setPastPicture] = useState(false);
 
   return (
     <View className="flex-1 flex-row bg-night">
@@ -58,7 +44,12 @@ export function HeroPage({ lead, actions, children, ...hero }: Props): ReactNode
         </View>
       )}
       <View className="flex-1" style={{ paddingRight: right, paddingBottom: bottom }}>
-        <Animated.ScrollView onScroll={onScroll} scrollEventThrottle={16}>
+        <ScrollView
+          scrollEventThrottle={50}
+          onScroll={({ nativeEvent: { contentOffset } }) =>
+            setPastPicture(contentOffset.y + top > pictureHeight - 100)
+          }
+        >
           {!landscape && <Hero {...hero} pictureHeight={pictureHeight} />}
           <View
             className={`gap-4 pb-6 ${COLUMN}`}
@@ -74,13 +65,13 @@ export function HeroPage({ lead, actions, children, ...hero }: Props): ReactNode
               </Animated.View>
             )}
           </View>
-        </Animated.ScrollView>
+        </ScrollView>
         <View className="border-t border-hairline">
           <View className={`flex-row flex-wrap gap-2 py-2.5 ${COLUMN}`}>{actions}</View>
         </View>
       </View>
-      {complete && !landscape && (
-        <Animated.View aria-hidden style={[styles.sticky, stickyStyle]}>
+      {pastPicture && !landscape && (
+        <Animated.View aria-hidden entering={FadeIn.duration(150)} style={styles.sticky}>
           <View
             className="justify-center border-b border-hairline bg-card px-16"
             style={{ height: top + 68, paddingTop: top }}

@@ -6,6 +6,7 @@ import { boxAt, sizeOf, tourProjection, type Box, type Size } from '../../core/m
 import type { Stop } from '../../core/tour';
 import { inks } from '../../core/tokens';
 import { useAppNavigation } from '../../shared/useAppNavigation';
+import { useIsPastFirstFrame } from '../../shared/useIsPastFirstFrame';
 import { useTour } from '../../shared/useTour';
 import { useViewport } from '../../shared/useViewport';
 import { useNetworkStore } from '../../stores/networkStore';
@@ -67,6 +68,7 @@ export function TourMap(props: Props): ReactNode {
     [navigation],
   );
 
+  const complete = useIsPastFirstFrame();
   const onPlan = offline || !hasDeviceMap();
   const Surface = onPlan ? PlanMap : DeviceMap;
 
@@ -89,10 +91,12 @@ export function TourMap(props: Props): ReactNode {
         way={wayPoints}
         onPinPress={openWindow}
       />
-      <View pointerEvents="box-none" className="absolute" style={{ left, right, bottom, top }}>
-        {onPlan && <PlanCredit scale={scale} />}
-        <MapButtons {...{ focusLabel, showFocus, showPlace, zoomBy }} />
-      </View>
+      {complete && (
+        <View pointerEvents="box-none" className="absolute" style={{ left, right, bottom, top }}>
+          {onPlan && <PlanCredit scale={scale} />}
+          <MapButtons {...{ focusLabel, showFocus, showPlace, zoomBy }} />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,8 +1,6 @@
 import * as z from 'zod';
 import { parseDate } from '../dates';
-
-/** Rises only when an older app could not show a pack correctly. */
-export const PACK_FORMAT_VERSION = 1;
+import { PACK_FORMAT_VERSION } from './packFormat';
 
 const id = z
   .string()

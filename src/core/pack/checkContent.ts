@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { contentSchema, PACK_FORMAT_VERSION, type PackContent } from '../model/content';
+import { contentSchema, type PackContent } from '../model/content';
+import { PACK_FORMAT_VERSION } from '../model/packFormat';
 import { findLinkProblems } from '../model/links';
 import { CONTENT_FILE } from '../model/manifest';
 import { Refusal } from './failure';

@@ -1,4 +1,4 @@
-import { PACK_FORMAT_VERSION } from '../model/content';
+import { PACK_FORMAT_VERSION } from '../model/packFormat';
 import type { ContentPack } from '../model/manifest';
 import { indexTour, type Tour } from '../tour';
 import type { PackDevice, PackStorage } from './device';

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LocationNotice } from '../../components/map/LocationNotice';
 import { SidePanel, useHasSidePanel } from '../../components/map/SidePanel';
 import { TourMap } from '../../components/map/TourMap';
+import { useIsPastFirstFrame } from '../../shared/useIsPastFirstFrame';
 import { useLocationWatch } from '../../shared/useLocationWatch';
 import { useTour } from '../../shared/useTour';
 import { useViewport } from '../../shared/useViewport';
@@ -26,6 +27,8 @@ export function MapScreen(): ReactNode {
   const [peekHeight, setPeekHeight] = useState(PEEK_HEIGHT);
   const [noticeFits, setNoticeFits] = useState(true);
   const windows = useMemo(() => stops.map(stop => stop.window), [stops]);
+  // The pins get the first frame to themselves.
+  const complete = useIsPastFirstFrame();
   useLocationWatch({ prompt: true });
 
   const covered = hasSidePanel
@@ -34,11 +37,7 @@ export function MapScreen(): ReactNode {
 
   return (
     <View className="flex-1 flex-row overflow-hidden bg-night web:overflow-clip">
-      {hasSidePanel && (
-        <SidePanel>
-          <NearbyPanel />
-        </SidePanel>
-      )}
+      {hasSidePanel && <SidePanel>{complete && <NearbyPanel />}</SidePanel>}
       {/* The map ends at the closed sheet, which would otherwise hide its maker's credit. */}
       <View className="flex-1" style={{ marginBottom: hasSidePanel ? 0 : peekHeight }}>
         <TourMap stops={stops} focus={windows} focusLabel={t('map.wholeTour')} covered={covered} />
@@ -56,9 +55,9 @@ export function MapScreen(): ReactNode {
             )}
           </MapHeader>
         )}
-        <Legend />
+        {complete && <Legend />}
       </View>
-      {!hasSidePanel && (
+      {complete && !hasSidePanel && (
         <NearbySheet peekHeight={peekHeight} onPeekHeight={setPeekHeight}>
           {!noticeFits && <LocationNotice />}
         </NearbySheet>

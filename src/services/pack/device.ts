@@ -6,6 +6,7 @@ import { locks, storage } from './storage';
 export const packDevice: PackDevice = {
   storage,
   locks,
-  get,
+  // Wrapped, so that a start evaluates axios only once it makes a request.
+  get: request => get(request),
   sha256: bytes => digest(CryptoDigestAlgorithm.SHA256, bytes),
 };

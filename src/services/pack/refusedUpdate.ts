@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { PACK_FORMAT_VERSION } from '../../core/model/content';
+import { PACK_FORMAT_VERSION } from '../../core/model/packFormat';
 import type { Manifest } from '../../core/model/manifest';
 import { readRecord, writeRecord } from '../records';
 

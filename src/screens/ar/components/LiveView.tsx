@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useIsPastFirstFrame } from '../../../shared/useIsPastFirstFrame';
 import { useOverlay } from '../useOverlay';
 import { CameraFeed } from './CameraFeed';
 import { LiveControls } from './LiveControls';
@@ -10,7 +11,7 @@ export function LiveView(props: ModeProps): ReactNode {
   const { photos, camera } = props;
   const control = useOverlay(photos.overlay, useWindowDimensions());
   // The photograph gets the first frame to itself.
-  const withControls = useDeferredValue(true, false);
+  const withControls = useIsPastFirstFrame();
 
   return (
     <View className="flex-1">

@@ -1,5 +1,5 @@
 import Blend from 'lucide-react-native/icons/blend';
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { Icon } from '../../../components/ui/Icon';
@@ -17,7 +17,8 @@ export function OpacitySlider({ opacity }: { opacity: SharedValue<number> }): Re
 
   const show = (value: number): void => {
     opacity.set(value);
-    setPercent(value);
+    // The photograph follows each frame; the figure may skip some.
+    startTransition(() => setPercent(value));
   };
   const save = async (overlayOpacity: number): Promise<void> => {
     if (!(await savePrefs({ overlayOpacity }))) show(savedOpacity());

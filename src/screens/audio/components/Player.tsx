@@ -8,11 +8,13 @@ import { View } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
+import { RoundButton } from '../../../components/ui/RoundButton';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
 import type { AudioTrack } from '../../../core/model/content';
 import { candleGlow, palette } from '../../../core/tokens';
 import { playTrack, skipInTrack } from '../../../shared/audioGuide';
+import { useViewport } from '../../../shared/useViewport';
 import { useWording } from '../../../shared/useWording';
 import { pauseAudio, useAudioStore } from '../../../stores/audioStore';
 import { Scrubber } from './Scrubber';
@@ -24,13 +26,16 @@ export function Player({ track }: { track: AudioTrack }): ReactNode {
   const { t } = useWording();
   const playing = useAudioStore(state => state.cue?.track === track && state.playing);
   const failure = useAudioStore(state => state.cue?.track === track && state.failure);
+  // Three buttons with large text do not fit side by side on a small phone.
+  const { width, textScale } = useViewport();
+  const Skip = width / textScale < 240 ? RoundButton : Button;
   const skip = { seconds: SKIP_SECONDS };
 
   return (
     <View className="gap-3">
       <Scrubber track={track} />
-      <View className="flex-row flex-wrap items-center justify-center gap-3">
-        <Button
+      <View className="flex-row items-center justify-center gap-3">
+        <Skip
           icon={RotateCcw}
           label={t('audio.skipAmount', skip)}
           aria-label={t('audio.back', skip)}
@@ -44,7 +49,7 @@ export function Player({ track }: { track: AudioTrack }): ReactNode {
         >
           <Icon icon={playing ? Pause : Play} size={24} colour={palette.night} filled />
         </Tappable>
-        <Button
+        <Skip
           icon={RotateCw}
           label={t('audio.skipAmount', skip)}
           aria-label={t('audio.forward', skip)}

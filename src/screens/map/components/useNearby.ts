@@ -1,8 +1,8 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { LatLng } from '../../../core/geo';
 import { nearbyStops, steadied, type Nearby } from '../../../core/nearby';
-import { useIsShowing } from '../../../shared/useIsShowing';
 import { useTour } from '../../../shared/useTour';
+import { useWhileShowing } from '../../../shared/useWhileShowing';
 import { useLocationStore } from '../../../stores/locationStore';
 
 const JITTER_M = 12;
@@ -20,22 +20,23 @@ export interface HeldNearby extends Nearby {
 /** The Nearby list, which keeps its order for as long as the user is handling it. */
 export function useNearby(): HeldNearby {
   const { stops } = useTour();
-  const showing = useIsShowing();
   const [from, setFrom] = useState<LatLng | undefined>(useLocationStore.getState().fix);
   const [handled, setHandled] = useState(false);
   const fingerDown = useRef(false);
   const calming = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  useEffect(() => {
-    if (handled || !showing) return;
-    let held = from;
-    const follow = (): void => {
-      const next = steadied(held, useLocationStore.getState().fix, JITTER_M);
-      if (next !== held) setFrom((held = next));
-    };
-    follow();
-    return useLocationStore.subscribe(follow);
-  }, [handled, showing, from]);
+  useWhileShowing(
+    useCallback(() => {
+      if (handled) return undefined;
+      let held = from;
+      const follow = (): void => {
+        const next = steadied(held, useLocationStore.getState().fix, JITTER_M);
+        if (next !== held) setFrom((held = next));
+      };
+      follow();
+      return useLocationStore.subscribe(follow);
+    }, [handled, from]),
+  );
   useEffect(() => () => clearTimeout(calming.current), []);
 
   const handlers = useMemo(() => {

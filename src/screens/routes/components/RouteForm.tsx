@@ -11,6 +11,7 @@ import { NAME_LIMIT } from '../../../core/routes/name';
 import { moveStop, toggleStop } from '../../../core/routes/userRoutes';
 import { metrics } from '../../../core/tokens';
 import { lookUp, type Stop } from '../../../core/tour';
+import { useIsPastFirstFrame } from '../../../shared/useIsPastFirstFrame';
 import { useTour } from '../../../shared/useTour';
 import { useWording } from '../../../shared/useWording';
 import { useRouteDraft } from '../useRouteDraft';
@@ -47,6 +48,8 @@ export function RouteForm({ title, initial, removed }: Props): ReactNode {
   const draft = useRouteDraft(initial);
   const stops = lookUp(useTour().stopById, draft.windowIds);
   const [step, setStep] = useState<(typeof STEPS)[number]>('choose');
+  // The form shows before its long checklist.
+  const complete = useIsPastFirstFrame();
   const list = useRef<FlatList<Stop>>(null);
 
   const save = (): void => {
@@ -119,7 +122,7 @@ export function RouteForm({ title, initial, removed }: Props): ReactNode {
         )}
         ListHeaderComponent={header}
         ListFooterComponent={
-          step === 'choose' ? (
+          complete && step === 'choose' ? (
             <WindowChecklist
               chosenIds={draft.windowIds}
               onToggle={windowId => draft.changeStops(ids => toggleStop(ids, windowId))}
