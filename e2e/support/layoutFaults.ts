@@ -3,10 +3,10 @@ export function findLayoutFaults(): string[] {
   const SLACK = 2;
   const faults: string[] = [];
   const scope = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
-  // A map and a photograph run on beyond the view, and a figure repeats what its label says.
+  // The map runs on beyond the view.
   const counts = (element: Element) =>
     element.checkVisibility({ opacityProperty: true }) &&
-    !element.closest('[data-testid=street-plan], [role=img], noscript, script');
+    !element.closest('[data-testid=street-plan], noscript, script');
 
   /** What the element's ancestors leave of a box, and whether one that cannot scroll took some. */
   function clipped(element: Element, { left, top, right, bottom }) {

@@ -27,7 +27,7 @@ const DAY_MS = 86_400_000;
 const dayNumber = (year: number, month: number, day: number): number =>
   Date.UTC(year, month - 1, day) / DAY_MS;
 
-export function pointSpan({ year, month, day }: CalendarPoint): DaySpan {
+function pointSpan({ year, month, day }: CalendarPoint): DaySpan {
   const first = dayNumber(year, month ?? 1, day ?? 1);
   return { first, last: day === undefined ? dayNumber(year, (month ?? 12) + 1, 0) : first };
 }

@@ -87,7 +87,6 @@ export function TimelineFigure({ current }: { current: Subject }): ReactNode {
           <View key={subject.id} className="mt-1.5">
             <Text
               allowFontScaling={false}
-              numberOfLines={1}
               className={`font-body text-[12px] leading-[18px] ${subject === current ? 'text-candle' : 'text-ash'} ${from > 0.5 ? 'text-right' : ''}`}
               style={from > 0.5 ? { marginRight: share(1 - to) } : { marginLeft: share(from) }}
             >
