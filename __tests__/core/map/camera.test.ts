@@ -10,8 +10,9 @@ import {
   zoomed,
 } from '../../../src/core/map/camera';
 import { directionBetween } from '../../../src/core/map/direction';
-import { gapBetween, grown, holds, projectionAt } from '../../../src/core/map/plane';
+import { projectionAt } from '../../../src/core/map/projection';
 import { toCamera, toRegion } from '../../../src/core/map/region';
+import { gapBetween, grown, holds } from '../../../src/core/plane';
 
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 const point = fc.record({ x: between(-2000, 2000), y: between(-2000, 2000) });

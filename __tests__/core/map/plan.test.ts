@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { drawPlan, onSheet, sheetFor, stillServes } from '../../../src/core/map/drawing';
 import { labelWidth, placeLabels } from '../../../src/core/map/labels';
 import { readPlan } from '../../../src/core/map/plan';
-import { gapBetween, projectionAt } from '../../../src/core/map/plane';
+import { projectionAt } from '../../../src/core/map/projection';
+import { gapBetween } from '../../../src/core/plane';
 import { inks } from '../../../src/core/tokens';
 
 const projection = projectionAt({ lat: 51, lng: 12 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { boxAround, boxAt, centreOf, gapBetween, grown, holds } from '../../../src/core/map/plane';
 import { PIN_GAP, spreadPins } from '../../../src/core/map/spread';
+import { boxAround, boxAt, centreOf, gapBetween, grown, holds } from '../../../src/core/plane';
 
 const within = (most: number) => fc.integer({ min: 0, max: most });
 const spotsWithin = (width: number, height: number, maxLength: number) =>

@@ -2,7 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { Circle, Marker, Polyline } from 'react-native-maps';
 import type { Pin } from '../../core/map/pins';
-import type { Projection } from '../../core/map/plane';
+import type { Projection } from '../../core/map/projection';
 import { toCoordinates } from '../../core/map/region';
 import { metrics } from '../../core/tokens';
 import type { Stop } from '../../core/tour';

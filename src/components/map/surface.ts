@@ -1,7 +1,8 @@
 import type { Ref } from 'react';
 import type { Camera, CameraLimits } from '../../core/map/camera';
 import type { Pin } from '../../core/map/pins';
-import type { Box, Point, Projection, Size } from '../../core/map/plane';
+import type { Projection } from '../../core/map/projection';
+import type { Box, Point, Size } from '../../core/plane';
 import type { Stop } from '../../core/tour';
 
 export const GLIDE_MS = 280;

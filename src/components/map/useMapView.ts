@@ -9,7 +9,8 @@ import {
   type CameraLimits,
 } from '../../core/map/camera';
 import { frameFor } from '../../core/map/pins';
-import { boxAround, centreOf, grown, type Box, type Projection } from '../../core/map/plane';
+import type { Projection } from '../../core/map/projection';
+import { boxAround, centreOf, grown, type Box } from '../../core/plane';
 import { useTour } from '../../shared/useTour';
 import type { SurfaceHandle } from './surface';
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { clamp } from '../../core/plane';
 
 export function ProgressBar({ fraction, label }: { fraction: number; label: string }): ReactNode {
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       accessible

@@ -1,4 +1,5 @@
 import { toRadians } from '../geo';
+import { clamp } from '../plane';
 import { easing } from './step';
 import { MAGNETIC } from './tuning';
 import type { Vector } from './vector';
@@ -33,7 +34,7 @@ export function expectedField(dipDeg: number): ExpectedField {
 export function checkField([east, north, up]: Vector, expected: ExpectedField): FieldCheck {
   const horizontal = Math.hypot(east, north);
   const along = horizontal * expected.north + up * expected.up;
-  const strength = Math.min(MAGNETIC.strongest, Math.max(MAGNETIC.weakest, along));
+  const strength = clamp(along, MAGNETIC.weakest, MAGNETIC.strongest);
   const stray = Math.hypot(horizontal - strength * expected.north, up - strength * expected.up);
   return { horizontal, up, angle: Math.atan2(east, north), disturbance: stray / expected.north };
 }

@@ -7,7 +7,7 @@ import {
   type Box,
   type Point,
   type Size,
-} from './plane';
+} from '../plane';
 
 /** The point in the middle of the view, and the pixels that a metre takes. */
 export type Camera = { x: number; y: number; scale: number };

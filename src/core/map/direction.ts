@@ -1,5 +1,5 @@
 import { toDegrees, type LatLng } from '../geo';
-import { projectionAt } from './plane';
+import { projectionAt } from './projection';
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 

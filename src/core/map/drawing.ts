@@ -1,8 +1,8 @@
 import type { PlanLayer } from '../model/streetPlan';
+import { centreOf, grown, holds, overlap, sizeOf, type Box, type Point, type Size } from '../plane';
 import { inks } from '../tokens';
 import { areaSeen, type Camera } from './camera';
 import type { Plan, Shape } from './plan';
-import { centreOf, grown, holds, overlap, sizeOf, type Box, type Point, type Size } from './plane';
 
 /** A bounded piece of the map, painted once and then moved about as a picture. */
 export interface Sheet extends Size {

@@ -1,9 +1,9 @@
 import { toDegrees, toRadians } from '../geo';
 import type { PlanLayer } from '../model/streetPlan';
+import { gapBetween, overlap, sizeOf, type Point } from '../plane';
 import { areaSeen } from './camera';
 import { onSheet, type Sheet } from './drawing';
 import type { Name } from './plan';
-import { gapBetween, overlap, sizeOf, type Point } from './plane';
 
 /** A name, by its middle on the sheet. */
 export interface Label extends Point {

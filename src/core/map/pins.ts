@@ -1,5 +1,3 @@
-import type { Stop } from '../tour';
-import { fitted, inView } from './camera';
 import {
   gapBetween,
   grown,
@@ -8,9 +6,11 @@ import {
   sizeOf,
   type Box,
   type Point,
-  type Projection,
   type Size,
-} from './plane';
+} from '../plane';
+import type { Stop } from '../tour';
+import { fitted, inView } from './camera';
+import type { Projection } from './projection';
 import { PIN_GAP, spreadPins } from './spread';
 
 /** A spot nearer than this to its pin's middle lies under the badge. */

@@ -1,5 +1,6 @@
 import { PLAN_LAYERS, type Coordinate, type PlanLayer, type StreetPlan } from '../model/streetPlan';
-import { boxAround, centreOf, sizeOf, type Box, type Point, type Projection } from './plane';
+import { boxAround, centreOf, sizeOf, type Box, type Point } from '../plane';
+import type { Projection } from './projection';
 
 export interface Shape {
   layer: PlanLayer;

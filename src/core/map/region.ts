@@ -1,6 +1,7 @@
 import { turnBetween } from '../geo';
+import type { Point, Size } from '../plane';
 import { areaSeen, type Camera } from './camera';
-import type { Point, Projection, Size } from './plane';
+import type { Projection } from './projection';
 
 /** How the phones' own maps name a place and a view. */
 export interface Coordinates {

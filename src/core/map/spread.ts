@@ -1,4 +1,3 @@
-import { metrics } from '../tokens';
 import {
   boxAround,
   boxAt,
@@ -10,7 +9,8 @@ import {
   type Box,
   type Point,
   type Size,
-} from './plane';
+} from '../plane';
+import { metrics } from '../tokens';
 
 /** No two pins are closer than this, from middle to middle. */
 export const PIN_GAP = metrics.touch;

@@ -1,26 +1,13 @@
+import { clamp, type Point, type Size } from '../plane';
+
 export const MAX_ZOOM = 6;
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
 /** In points from the middle of the frame. */
-export interface Offset {
-  x: number;
-  y: number;
-}
-
-export interface Zoom extends Offset {
+export interface Zoom extends Point {
   scale: number;
 }
 
 export const WHOLE_PICTURE: Zoom = { scale: 1, x: 0, y: 0 };
-
-function within(value: number, least: number, most: number): number {
-  'worklet';
-  return Math.min(most, Math.max(least, value));
-}
 
 /** The size at which all of a picture shows in a frame. */
 export function fitInto(picture: Size, frame: Size): Size {
@@ -29,21 +16,21 @@ export function fitInto(picture: Size, frame: Size): Size {
 }
 
 /** Moves the picture, but never so far that one of its edges comes into the frame. */
-export function panBy(zoom: Zoom, step: Offset, fitted: Size, frame: Size): Zoom {
+export function panBy(zoom: Zoom, step: Point, fitted: Size, frame: Size): Zoom {
   'worklet';
   const slackX = Math.max(0, (fitted.width * zoom.scale - frame.width) / 2);
   const slackY = Math.max(0, (fitted.height * zoom.scale - frame.height) / 2);
   return {
     scale: zoom.scale,
-    x: within(zoom.x + step.x, -slackX, slackX),
-    y: within(zoom.y + step.y, -slackY, slackY),
+    x: clamp(zoom.x + step.x, -slackX, slackX),
+    y: clamp(zoom.y + step.y, -slackY, slackY),
   };
 }
 
 /** Zooms so that what lies under `focus` stays there, as far as the edges allow. */
-export function zoomBy(zoom: Zoom, factor: number, focus: Offset, fitted: Size, frame: Size): Zoom {
+export function zoomBy(zoom: Zoom, factor: number, focus: Point, fitted: Size, frame: Size): Zoom {
   'worklet';
-  const scale = within(zoom.scale * factor, 1, MAX_ZOOM);
+  const scale = clamp(zoom.scale * factor, 1, MAX_ZOOM);
   const growth = scale / zoom.scale - 1;
   const step = { x: (zoom.x - focus.x) * growth, y: (zoom.y - focus.y) * growth };
   return panBy({ scale, x: zoom.x, y: zoom.y }, step, fitted, frame);

@@ -1,23 +1,14 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import { clamp, type Point, type Size } from '../plane';
 
-/** Pixels from the middle of the screen; y points down. */
-export interface Offset {
-  x: number;
-  y: number;
-}
-
-/** How a picture is moved, scaled and turned (radians, clockwise) about its middle. */
-export interface Placement extends Offset {
+/** How a picture is moved from the screen's middle, scaled, and turned (radians, clockwise). */
+export interface Placement extends Point {
   scale: number;
   rotation: number;
 }
 
 /** A step of a gesture or a button. It scales and turns about `pivot`, the middle by default. */
 export interface Nudge extends Partial<Placement> {
-  pivot?: Offset;
+  pivot?: Point;
 }
 
 export const UNMOVED: Placement = { x: 0, y: 0, scale: 1, rotation: 0 };
@@ -32,8 +23,6 @@ export function coverSize(photo: Size, frame: Size): Size {
 /** Zooming out goes a little beyond the whole photograph, whose edge never passes the middle. */
 export function nudged(from: Placement, nudge: Nudge, cover: Size, frame: Size): Placement {
   'worklet';
-  const clamp = (value: number, low: number, high: number): number =>
-    Math.min(high, Math.max(low, value));
   const { x = 0, y = 0, scale: factor = 1, rotation = 0, pivot = { x: 0, y: 0 } } = nudge;
   if (!Number.isFinite(x + y + factor + rotation + pivot.x + pivot.y)) return from;
 

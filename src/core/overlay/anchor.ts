@@ -1,7 +1,8 @@
 import type { Attitude } from '../bearing/attitude';
 import { dot, type Vector } from '../bearing/vector';
 import { toRadians } from '../geo';
-import type { Placement, Size } from './alignment';
+import type { Size } from '../plane';
+import type { Placement } from './alignment';
 
 /** The camera does not report its field of view. This is a usual main lens, along its long side. */
 const ASSUMED_VIEW_DEG = 66;

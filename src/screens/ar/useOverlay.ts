@@ -7,9 +7,9 @@ import {
   UNMOVED,
   type Nudge,
   type Placement,
-  type Size,
 } from '../../core/overlay/alignment';
 import { likelyScreenAngle, pinnedPlacement, viewOf, type View } from '../../core/overlay/anchor';
+import type { Size } from '../../core/plane';
 import { useCompassStore } from '../../stores/compassStore';
 import { usePrefsStore } from '../../stores/prefsStore';
 

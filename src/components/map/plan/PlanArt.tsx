@@ -4,8 +4,8 @@ import { drawPlan, onSheet, pathData, type Sheet } from '../../../core/map/drawi
 import { LABEL_SIZE, placeLabels, type Label } from '../../../core/map/labels';
 import type { Pin } from '../../../core/map/pins';
 import type { Plan } from '../../../core/map/plan';
-import type { Point } from '../../../core/map/plane';
 import type { PlanLayer } from '../../../core/model/streetPlan';
+import type { Point } from '../../../core/plane';
 import { inks, palette, typefaces } from '../../../core/tokens';
 
 const NAME_INKS: Partial<Record<PlanLayer, string>> = {

@@ -6,7 +6,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { inView, type Camera } from '../../../core/map/camera';
-import type { Point } from '../../../core/map/plane';
+import type { Point } from '../../../core/plane';
 import { metrics } from '../../../core/tokens';
 import type { Stop } from '../../../core/tour';
 import { StopBadge } from '../../StopBadge';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { readPlan, type Plan } from '../../../core/map/plan';
-import { tourProjection } from '../../../core/map/plane';
+import { tourProjection } from '../../../core/map/projection';
 import type { Tour } from '../../../core/tour';
 import { useTour } from '../../../shared/useTour';
 import { readPackText } from '../../../stores/packStore';

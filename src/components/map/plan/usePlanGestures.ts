@@ -10,7 +10,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { panned, zoomed, type Camera } from '../../../core/map/camera';
-import { clamp } from '../../../core/map/plane';
+import { clamp } from '../../../core/plane';
 import { GLIDE_MS, type SurfaceHandle, type SurfaceProps } from '../surface';
 
 const IN_BROWSER = Platform.OS === 'web';

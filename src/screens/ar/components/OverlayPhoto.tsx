@@ -3,7 +3,8 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { PackImage } from '../../../components/PackImage';
-import { UNMOVED, type Offset, type Placement } from '../../../core/overlay/alignment';
+import { UNMOVED, type Placement } from '../../../core/overlay/alignment';
+import type { Point } from '../../../core/plane';
 import { useWording } from '../../../shared/useWording';
 import type { OverlayControl } from '../useOverlay';
 import { swipeThrough, type PhotoChoice } from '../usePhotoChoice';
@@ -25,7 +26,7 @@ export function OverlayPhoto({
   const { frame, cover, opacity, alignment, drift, nudge } = control;
   const held = useSharedValue(false);
 
-  const fromMiddle = (x: number, y: number): Offset => {
+  const fromMiddle = (x: number, y: number): Point => {
     'worklet';
     return { x: x - frame.width / 2, y: y - frame.height / 2 };
   };

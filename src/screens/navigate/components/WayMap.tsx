@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { TourMap } from '../../../components/map/TourMap';
 import { metresBetween, type LatLng } from '../../../core/geo';
-import type { Box } from '../../../core/map/plane';
 import { IN_TOWN_M, steadied } from '../../../core/nearby';
+import type { Box } from '../../../core/plane';
 import type { Stop } from '../../../core/tour';
 import { useWording } from '../../../shared/useWording';
 

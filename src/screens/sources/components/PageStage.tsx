@@ -9,13 +9,14 @@ import Animated from 'react-native-reanimated';
 import { PackImage } from '../../../components/PackImage';
 import { RoundButton } from '../../../components/ui/RoundButton';
 import { Text } from '../../../components/ui/Text';
-import { fitInto, MAX_ZOOM, type Offset, type Size } from '../../../core/media/zoom';
+import { fitInto, MAX_ZOOM } from '../../../core/media/zoom';
 import type { Source } from '../../../core/model/content';
+import { clamp, type Point, type Size } from '../../../core/plane';
 import { useWording } from '../../../shared/useWording';
 import { useZoom } from './useZoom';
 
 const BUTTON_ZOOM = 2;
-const KEY_STEPS: Record<string, Offset> = {
+const KEY_STEPS: Record<string, Point> = {
   ArrowLeft: { x: 60, y: 0 },
   ArrowRight: { x: -60, y: 0 },
   ArrowUp: { x: 0, y: 60 },
@@ -30,7 +31,7 @@ export function PageStage({ source }: { source: Source }): ReactNode {
   const [frame, setFrame] = useState<Size>({ width: 1, height: 1 });
   const [picture, setPicture] = useState<Size>();
 
-  const turn = (by: number): void => setPage(now => Math.min(pages, Math.max(1, now + by)));
+  const turn = (by: number): void => setPage(now => clamp(now + by, 1, pages));
   const fitted = fitInto(picture ?? frame, frame);
   const { gesture, style, scale, zoom, pan, reset } = useZoom(fitted, frame, turn);
   const turnWhole = (by: number): void => {

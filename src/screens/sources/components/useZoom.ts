@@ -8,14 +8,8 @@ import {
   type AnimatedStyle,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import {
-  panBy,
-  WHOLE_PICTURE,
-  zoomBy,
-  type Offset,
-  type Size,
-  type Zoom,
-} from '../../../core/media/zoom';
+import { panBy, WHOLE_PICTURE, zoomBy, type Zoom } from '../../../core/media/zoom';
+import type { Point, Size } from '../../../core/plane';
 
 const DOUBLE_TAP_ZOOM = 3;
 const SWIPE_POINTS = 50;
@@ -26,7 +20,7 @@ interface Zooming {
   /** As it was when the last gesture ended. */
   scale: number;
   zoom: (factor: number) => void;
-  pan: (step: Offset) => void;
+  pan: (step: Point) => void;
   reset: () => void;
 }
 
@@ -37,7 +31,7 @@ export function useZoom(fitted: Size, frame: Size, onSwipe: (pages: number) => v
   const pinched = useSharedValue(false);
   const [scale, setScale] = useState(1);
 
-  const fromMiddle = (x: number, y: number): Offset => {
+  const fromMiddle = (x: number, y: number): Point => {
     'worklet';
     return { x: x - frame.width / 2, y: y - frame.height / 2 };
   };
