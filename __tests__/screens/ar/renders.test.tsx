@@ -32,7 +32,7 @@ async function rendersDuring(action) {
   return [...names];
 }
 
-test('turning the phone renders only the hint, and sliding only the slider', async () => {
+test('turning the phone renders only the hint, and sliding only the percentage', async () => {
   sensors.pose.bearing = photo.bearingDeg + 70;
   await openAr();
   await holdStill();
@@ -46,8 +46,7 @@ test('turning the phone renders only the hint, and sliding only the slider', asy
   const sliding = await rendersDuring(async () => {
     const slider = screen.getByLabelText('Opacity of the photograph');
     for (const value of [60, 70, 80]) fireEvent(slider, 'valueChange', value);
-    fireEvent(slider, 'slidingComplete', 80);
     await settle();
   });
-  expect(sliding).toEqual(['OpacitySlider']);
+  expect(sliding).toEqual(['Percent']);
 });

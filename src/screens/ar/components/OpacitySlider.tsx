@@ -1,5 +1,5 @@
 import Blend from 'lucide-react-native/icons/blend';
-import { startTransition, useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { Icon } from '../../../components/ui/Icon';
@@ -11,17 +11,34 @@ import { savePrefs, usePrefsStore } from '../../../stores/prefsStore';
 
 const savedOpacity = (): number => usePrefsStore.getState().value.overlayOpacity;
 
+type ShowPercent = (percent: number) => void;
+
+/** Has its own state, so that a sliding finger renders nothing else. */
+function Percent({ ref }: { ref: Ref<ShowPercent> }): ReactNode {
+  const [percent, setPercent] = useState(savedOpacity);
+  useImperativeHandle(ref, () => setPercent, []);
+  // A fixed width, so that the track does not shift under the finger.
+  return (
+    <Text aria-hidden variant="smallStrong" className="min-w-[2.75rem] text-right tabular-nums">
+      {percent}%
+    </Text>
+  );
+}
+
 export function OpacitySlider({ opacity }: { opacity: SharedValue<number> }): ReactNode {
   const { t } = useWording();
-  const [percent, setPercent] = useState(savedOpacity);
+  const [settled, setSettled] = useState(savedOpacity);
+  const showPercent = useRef<ShowPercent>(null);
 
-  const show = (value: number): void => {
-    opacity.set(value);
-    // The photograph follows each frame; the figure may skip some.
-    startTransition(() => setPercent(value));
+  const show = (percent: number): void => {
+    opacity.set(percent);
+    showPercent.current?.(percent);
   };
   const save = async (overlayOpacity: number): Promise<void> => {
-    if (!(await savePrefs({ overlayOpacity }))) show(savedOpacity());
+    setSettled(overlayOpacity);
+    if (await savePrefs({ overlayOpacity })) return;
+    show(savedOpacity());
+    setSettled(savedOpacity());
   };
 
   return (
@@ -30,18 +47,15 @@ export function OpacitySlider({ opacity }: { opacity: SharedValue<number> }): Re
       <View className="flex-1">
         <Slider
           label={t('ar.opacity')}
-          value={percent}
+          value={settled}
           max={100}
-          valueText={`${percent}%`}
+          valueText={`${settled}%`}
           keyStep={5}
           onSlide={show}
           onSettle={value => void save(value)}
         />
       </View>
-      {/* A fixed width, so that the track does not shift under the finger. */}
-      <Text aria-hidden variant="smallStrong" className="min-w-[2.75rem] text-right tabular-nums">
-        {percent}%
-      </Text>
+      <Percent ref={showPercent} />
     </View>
   );
 }
