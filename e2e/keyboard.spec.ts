@@ -40,6 +40,9 @@ test('keys, roles and names alone lead from the map to AR View and back', async 
   const storyButton = button(page, /^Open the story/);
   await pressByKeyboard(page, storyButton);
   await expect(heading(page, subjectOf(place).title.en)).toBeFocused();
+  await page.keyboard.press('End');
+  const ending = page.getByRole('dialog').getByText(subjectOf(place).significance.en);
+  await expect(ending).toBeInViewport({ ratio: 1 });
   await page.keyboard.press('Escape');
   await expect(storyButton).toBeFocused();
 

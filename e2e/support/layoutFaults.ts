@@ -42,6 +42,14 @@ export function findLayoutFaults(): string[] {
     }
   }
 
+  for (const element of [...document.querySelectorAll('div')].filter(counts)) {
+    const scrolls = /auto|scroll/.test(getComputedStyle(element).overflowY);
+    if (!scrolls || element.scrollHeight <= element.clientHeight) continue;
+    if (clipped(element.parentElement, element.getBoundingClientRect()).cut) {
+      faults.push(`its end is out of reach: ${element.textContent.slice(0, 40)}`);
+    }
+  }
+
   const CONTROLS = ':is(button, input, [role=tab], [role=switch], [role=checkbox], [role=radio])';
   const controls = [...scope.querySelectorAll(CONTROLS)].filter(counts).map(element => {
     const box = element.getBoundingClientRect();

@@ -63,10 +63,12 @@ export function useArrival(stop: Stop): void {
   useLocationWatch();
 
   useWhileShowing(
-    useCallback(() => {
-      return watchArrival(stop.window, async () => {
-        if (await announceArrival(stop)) navigation.navigate('Ar', { windowId: stop.window.id });
-      });
-    }, [stop, navigation]),
+    useCallback(
+      () =>
+        watchArrival(stop.window, async () => {
+          if (await announceArrival(stop)) navigation.navigate('Ar', { windowId: stop.window.id });
+        }),
+      [stop, navigation],
+    ),
   );
 }

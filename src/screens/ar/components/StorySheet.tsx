@@ -13,7 +13,8 @@ import type { Stop } from '../../../core/tour';
 import { useViewport } from '../../../shared/useViewport';
 import { useWording } from '../../../shared/useWording';
 
-const SNAP_POINTS = ['62%', '92%'];
+// One height each: below a higher one, a wheel or a key could not scroll to the story's end.
+const SNAP_POINTS = ['66%'];
 const LOW_SNAP_POINTS = ['92%'];
 
 export function StorySheet({ stop, onClose }: { stop: Stop; onClose: () => void }): ReactNode {
