@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { readSheet } from '../../../tools/pack/tables/csv';
 import { toCsv } from '../../support/secondTour';
@@ -15,6 +16,7 @@ const WAYS_TO_SAVE = {
   'commas and UTF-8': rows => toCsv(rows, ','),
   tabs: rows => toCsv(rows, '\t'),
   'a byte order mark': rows => `\ufeff${toCsv(rows)}`,
+  'UTF-16': rows => iconv.encode(toCsv(rows, '\t'), 'utf-16'),
   'LF line ends': rows => toCsv(rows).replaceAll('\r\n', '\n'),
   'CRLF inside cells too': rows => toCsv(rows).replace(/\r?\n/g, '\r\n'),
   'decimal points': rows => toCsv(rows).replace(/(\d),(\d)/g, '$1.$2'),
@@ -62,6 +64,22 @@ test('a short table of prose with few umlauts is read rightly without a byte ord
     const bytes = iconv.encode(`city_de,credits_de\n${row.join()}\n`, charset);
     assert.deepEqual(readSheet(bytes, ['city_de']).value.rows[0].cells, row);
   }
+});
+
+test('a long table is read rightly when its only umlaut comes last', () => {
+  const table = `id,name\n${'a,Some plain words\n'.repeat(20_000)}z,Brücke\n`;
+  for (const charset of ['utf-8', 'windows-1252']) {
+    const { rows } = readSheet(iconv.encode(table, charset), ['id']).value;
+    assert.deepEqual(rows.at(-1).cells, ['z', 'Brücke']);
+  }
+});
+
+test('names and signs that only look like damaged umlauts are accepted', async () => {
+  const tour = await draftTour();
+  const credits = 'Dušan Šimek (†1991), ŠKODA, Žilina, § 106 StGB, 5€';
+  tour.write('tour.csv', `city_de;credits_de\r\nTest;${credits}`);
+  const pack = tour.unzip(await tour.publish()).get('pack.json');
+  assert.equal(JSON.parse(pack).credits.de, credits);
 });
 
 test('rows count as the spreadsheet shows them', async () => {
@@ -152,14 +170,23 @@ test('another character set is refused, not misread', async () => {
   for (const [charset, city] of [
     ['macintosh', 'Müsterhausen'],
     ['macintosh', 'Gießen'],
+    ['macintosh', 'Voß'],
+    ['macintosh', 'Bärenstein'],
+    ['macintosh', 'Überlingen'],
+    ['macintosh', 'Café'],
     ['cp850', 'Müsterhausen'],
     ['cp850', 'Gräfenhain'],
-    ['utf-16', 'Müsterhausen'],
   ]) {
     const tour = await draftTour();
     tour.write('tour.csv', iconv.encode(`city_de;credits_de\r\n${city};Test`, charset));
     await tour.refuses(/^tour.csv.*"CSV UTF-8"/);
   }
+});
+
+test('a workbook that was only renamed is refused', async () => {
+  const tour = await draftTour();
+  tour.write('themes.csv', zipSync({ 'xl/workbook.xml': Buffer.from('<workbook/>') }));
+  await tour.refuses(/^themes.csv: cannot be read as text: save it as "CSV UTF-8"/);
 });
 
 test('an unclosed quotation mark does not swallow the next row', async () => {

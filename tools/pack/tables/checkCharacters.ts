@@ -2,7 +2,8 @@ import { quote } from '../problems';
 import type { Row } from './row';
 
 // What umlauts turn into when a file is opened or saved with the wrong character set.
-const DAMAGED_TEXT = /[\ufffdŸ\0-\x08\x0e-\x1f\x80-\x9f]|Ã[¤¶¼„–œ©]|â€|Â[°©§]|\p{Ll}[§Š„]\p{Ll}/u;
+const DAMAGED_TEXT =
+  /[\ufffdŸ\0-\x08\x0e-\x1f\x80-\x9f]|Ã[¤¶¼„–œ©]|â€|Â[°©§]|\p{Ll}„\p{Ll}|\p{Ll}[§Ž]|\p{L}Š\p{Ll}|[€†]\p{Ll}{2}/u;
 const SPREADSHEET_ERROR = /^#(NAME\?|(REF|BEZUG|VALUE|WERT|DIV\/0)!|N\/A|NV|#+)$/;
 
 /** Reports cells whose text a spreadsheet has destroyed. */

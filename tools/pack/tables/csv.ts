@@ -1,6 +1,6 @@
-import { isUtf8 } from 'node:buffer';
 import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { fail, succeed, type Result } from '../../../src/core/result';
 
 export interface SheetRow {
@@ -14,6 +14,7 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
+const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252'];
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_WITHIN_ROWS = 50;
 // Excel obeys this line and does not show it as a row.
@@ -60,9 +61,12 @@ export function readSheet(
   bytes: Buffer,
   columns: readonly string[],
 ): Result<Sheet, { row?: number; message: string }> {
-  const text = iconv
-    .decode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252')
-    .replace(DELIMITER_HINT, '');
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: Number.MAX_SAFE_INTEGER,
+  });
+  if (!encoding) return fail({ message: 'cannot be read as text: save it as "CSV UTF-8"' });
+  const text = iconv.decode(bytes, encoding).replace(DELIMITER_HINT, '');
   const found = findHeader(text, columns);
   if (!found) {
     const message = `has no header row (${columns.join(', ')}), or is not saved as "CSV UTF-8"`;
