@@ -196,6 +196,21 @@ describe('an update', () => {
       expect(await offeredAtNextLaunch()).toMatchObject({ checksum: newer.manifest.checksum });
     });
 
+    test('for a fault on its way is tried again after a day, and then installs', async () => {
+      await refuse({ ...newer, zip: Buffer.from(newer.zip).fill(0, 3000, 3004) });
+      server.host.publish(newer);
+      const refusedAt = Date.now();
+      const clock = jest.spyOn(Date, 'now').mockReturnValue(refusedAt + 23 * 3_600_000);
+      expect(await offeredAtNextLaunch()).toBeUndefined();
+
+      clock.mockReturnValue(refusedAt + 24 * 3_600_000);
+      const app = await launchPackStore();
+      const update = await app.findUpdate();
+      clock.mockRestore();
+      await app.installUpdate(update);
+      await expectWholePack(await launchPackStore(), newer);
+    });
+
     test('is still tried by a first run', async () => {
       await refuse({ ...newer, zip: Buffer.from(newer.zip).fill(0, 3000, 3004) });
       files.reset();
