@@ -30,6 +30,7 @@ test('an OpenStreetMap export gets its layers and credit, and loses its clutter'
     landmarks: [
       feature('Point', POINT, { class: 'place_of_worship', name: 'Church' }),
       feature('Point', POINT, { class: 'bank', name: 'Bank' }),
+      feature('Point', POINT, { class: 'theatre', name: 'Cabaret' }),
     ],
     streets: [
       feature('LineString', LINE, { class: 'primary', name: 'Ring' }),

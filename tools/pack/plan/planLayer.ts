@@ -4,7 +4,8 @@ type Tags = Record<string, unknown>;
 
 const words = (list: string): Set<unknown> => new Set(list.split(' '));
 
-const LANDMARKS = words('place_of_worship townhall museum theatre courthouse station castle');
+// No museums or theatres: most are rooms in a block, and their names would displace the streets'.
+const LANDMARKS = words('place_of_worship townhall courthouse station castle');
 const MAIN_STREETS = words('motorway trunk primary secondary');
 const STREETS = words('tertiary minor residential unclassified living_street service road');
 const PATHS = words('pedestrian footway path cycleway steps track');
