@@ -40,6 +40,8 @@ test('keys, roles and names alone lead from the map to AR View and back', async 
   const storyButton = button(page, /^Open the story/);
   await pressByKeyboard(page, storyButton);
   await expect(heading(page, subjectOf(place).title.en)).toBeFocused();
+  // The focus arrives before the sheet has a height, and so anything to scroll.
+  await expect(heading(page, subjectOf(place).title.en)).toBeInViewport();
   await page.keyboard.press('End');
   const ending = page.getByRole('dialog').getByText(subjectOf(place).significance.en);
   await expect(ending).toBeInViewport({ ratio: 1 });
