@@ -49,4 +49,10 @@ test('turning the phone renders only the hint, and sliding only the percentage',
     await settle();
   });
   expect(sliding).toEqual(['Percent']);
+
+  const releasing = await rendersDuring(async () => {
+    fireEvent(screen.getByLabelText('Opacity of the photograph'), 'slidingComplete', 80);
+    await settle();
+  });
+  expect(releasing).toEqual(['OpacitySlider']);
 });
