@@ -13,7 +13,7 @@ import type { Stop } from '../../../core/tour';
 import { useViewport } from '../../../shared/useViewport';
 import { useWording } from '../../../shared/useWording';
 
-// One height each: below a higher one, a wheel or a key could not scroll to the story's end.
+// One snap point each: resting below a higher one, the sheet hides the story's end off screen.
 const SNAP_POINTS = ['66%'];
 const LOW_SNAP_POINTS = ['92%'];
 
