@@ -29,6 +29,12 @@ export function clamp(value: number, least: number, most: number): number {
   return Math.min(Math.max(value, least), most);
 }
 
+/** A point given from a frame's corner, as seen from its middle. */
+export function fromMiddle(x: number, y: number, { width, height }: Size): Point {
+  'worklet';
+  return { x: x - width / 2, y: y - height / 2 };
+}
+
 export function boxAround(points: readonly Point[]): Box {
   const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const { x, y } of points) {

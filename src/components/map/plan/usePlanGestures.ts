@@ -10,7 +10,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { panned, zoomed, type Camera } from '../../../core/map/camera';
-import { clamp } from '../../../core/plane';
+import { clamp, fromMiddle } from '../../../core/plane';
 import { GLIDE_MS, type SurfaceHandle, type SurfaceProps } from '../surface';
 
 const IN_BROWSER = Platform.OS === 'web';
@@ -100,7 +100,7 @@ export function usePlanGestures(props: Omit<SurfaceProps, 'ref'>): PlanGestures 
       .onStart(take)
       .onChange(({ scaleChange, focalX, focalY }) => {
         const { x, y } = corner.get();
-        const focal = { x: focalX - x - width / 2, y: focalY - y - height / 2 };
+        const focal = fromMiddle(focalX - x, focalY - y, size);
         steer(from => {
           'worklet';
           return zoomed(from, scaleChange, focal, limits);
@@ -116,7 +116,7 @@ export function usePlanGestures(props: Omit<SurfaceProps, 'ref'>): PlanGestures 
       .maxDistance(24)
       .onStart(({ x, y }) => {
         scheduleOnRN(onGesture);
-        moveTo(zoomed(live.get(), 2, { x: x - width / 2, y: y - height / 2 }, limits), true);
+        moveTo(zoomed(live.get(), 2, fromMiddle(x, y, size), limits), true);
       });
     return Gesture.Simultaneous(pan, pinch, doubleTap);
   }, [size, limits, live, dragged, corner, pending, moveTo, onGesture]);
@@ -128,7 +128,7 @@ export function usePlanGestures(props: Omit<SurfaceProps, 'ref'>): PlanGestures 
     const onWheel = (event: WheelEvent): void => {
       event.preventDefault();
       const { left, top, width, height } = element.getBoundingClientRect();
-      const focal = { x: event.clientX - left - width / 2, y: event.clientY - top - height / 2 };
+      const focal = fromMiddle(event.clientX - left, event.clientY - top, { width, height });
       const pace = event.ctrlKey ? TOUCHPAD_PX_PER_DOUBLING : WHEEL_PX_PER_DOUBLING;
       live.set(zoomed(live.get(), 2 ** (-event.deltaY / pace), focal, limits));
       onGesture();

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { PackImage } from '../../../components/PackImage';
 import { UNMOVED, type Placement } from '../../../core/overlay/alignment';
-import type { Point } from '../../../core/plane';
+import { fromMiddle } from '../../../core/plane';
 import { useWording } from '../../../shared/useWording';
 import type { OverlayControl } from '../useOverlay';
 import { swipeThrough, type PhotoChoice } from '../usePhotoChoice';
@@ -26,10 +26,6 @@ export function OverlayPhoto({
   const { frame, cover, opacity, alignment, drift, nudge } = control;
   const held = useSharedValue(false);
 
-  const fromMiddle = (x: number, y: number): Point => {
-    'worklet';
-    return { x: x - frame.width / 2, y: y - frame.height / 2 };
-  };
   const twoFingers = Gesture.Simultaneous(
     Gesture.Pan()
       .withTestId('move')
@@ -42,12 +38,15 @@ export function OverlayPhoto({
     Gesture.Pinch()
       .withTestId('scale')
       .onChange(event =>
-        nudge({ scale: event.scaleChange, pivot: fromMiddle(event.focalX, event.focalY) }),
+        nudge({ scale: event.scaleChange, pivot: fromMiddle(event.focalX, event.focalY, frame) }),
       ),
     Gesture.Rotation()
       .withTestId('rotate')
       .onChange(event =>
-        nudge({ rotation: event.rotationChange, pivot: fromMiddle(event.anchorX, event.anchorY) }),
+        nudge({
+          rotation: event.rotationChange,
+          pivot: fromMiddle(event.anchorX, event.anchorY, frame),
+        }),
       ),
   );
   const hold = Gesture.LongPress()

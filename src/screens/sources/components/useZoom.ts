@@ -9,7 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { panBy, WHOLE_PICTURE, zoomBy, type Zoom } from '../../../core/media/zoom';
-import type { Point, Size } from '../../../core/plane';
+import { fromMiddle, type Point, type Size } from '../../../core/plane';
 
 const DOUBLE_TAP_ZOOM = 3;
 const SWIPE_POINTS = 50;
@@ -31,10 +31,6 @@ export function useZoom(fitted: Size, frame: Size, onSwipe: (pages: number) => v
   const pinched = useSharedValue(false);
   const [scale, setScale] = useState(1);
 
-  const fromMiddle = (x: number, y: number): Point => {
-    'worklet';
-    return { x: x - frame.width / 2, y: y - frame.height / 2 };
-  };
   const show = (next: Zoom, glide: boolean): void => {
     'worklet';
     gliding.set(glide);
@@ -50,7 +46,8 @@ export function useZoom(fitted: Size, frame: Size, onSwipe: (pages: number) => v
     .withTestId('pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
       pinched.set(true);
-      show(zoomBy(current.get(), scaleChange, fromMiddle(focalX, focalY), fitted, frame), false);
+      const focus = fromMiddle(focalX, focalY, frame);
+      show(zoomBy(current.get(), scaleChange, focus, fitted, frame), false);
     })
     .onEnd(() => settle(current.get(), false));
 
@@ -72,7 +69,7 @@ export function useZoom(fitted: Size, frame: Size, onSwipe: (pages: number) => v
     .numberOfTaps(2)
     .maxDistance(20)
     .onStart(({ x, y }) => {
-      const closer = zoomBy(WHOLE_PICTURE, DOUBLE_TAP_ZOOM, fromMiddle(x, y), fitted, frame);
+      const closer = zoomBy(WHOLE_PICTURE, DOUBLE_TAP_ZOOM, fromMiddle(x, y, frame), fitted, frame);
       settle(current.get().scale > 1 ? WHOLE_PICTURE : closer, true);
     });
 
